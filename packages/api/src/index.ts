@@ -1,0 +1,3 @@
+export * from "./apiClient";
+export * from "./RequestError";
+export type * from "./schema.gen";

@@ -1,0 +1,3 @@
+export * from "./logo";
+export * from "./metrics";
+export * from "./palettes";
