@@ -5,9 +5,9 @@ CREATE TABLE host_accounts (
     email_hash      bytea NOT NULL UNIQUE,
     password_hash   bytea NOT NULL,
     -- A session token is valid only while it carries the current value.
-    session_version     integer NOT NULL,
+    session_version integer NOT NULL,
     music_linked    boolean NOT NULL,
-    pass_expires_at     timestamptz,
+    pass_expires_at timestamptz,
     created_at      timestamptz NOT NULL
 );
 

@@ -23,7 +23,7 @@ const (
 	connectTimeout        = 5 * time.Second
 	maxConnectionIdleTime = 5 * time.Minute
 	// PostgreSQL releases the row locks of a frozen instance after this timeout.
-	idleTransactionTimeout = "5s"
+	idleTransactionTimeout = "3s"
 )
 
 // Open connects to databaseURL with a pool of at most maxConnections.
