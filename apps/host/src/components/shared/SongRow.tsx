@@ -7,7 +7,7 @@ import { Text } from "./Text";
 interface SongRowProps {
   title: string;
   subtitle: string;
-  artworkUri: string | undefined;
+  catalogId: string;
   artworkSize?: number;
   isExplicit?: boolean;
   trailing?: ReactNode;
@@ -17,7 +17,7 @@ interface SongRowProps {
 export function SongRow({
   title,
   subtitle,
-  artworkUri,
+  catalogId,
   artworkSize = 58,
   isExplicit = false,
   trailing,
@@ -25,7 +25,7 @@ export function SongRow({
 }: SongRowProps): ReactElement {
   return (
     <View className={`flex-row items-center gap-3 ${className}`}>
-      <Artwork uri={artworkUri} size={artworkSize} />
+      <Artwork catalogId={catalogId} size={artworkSize} />
       <View className="flex-1 gap-0.5">
         <Text isBold numberOfLines={1} className="text-left">
           {title}
