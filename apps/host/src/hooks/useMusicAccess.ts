@@ -1,0 +1,41 @@
+import { useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
+
+import { useServices } from "~/providers/ServicesProvider";
+import { checkMusicAccess, type MusicAccess } from "~/services/music/checkMusicAccess";
+
+import { useCompleteMusicLink } from "./useCompleteMusicLink";
+
+export interface MusicAccessQuery {
+  /** Undefined during the first check. */
+  access: MusicAccess | undefined;
+  linkedServer: { address: string; username: string } | null;
+  isChecking: boolean;
+  recheckAccess: () => Promise<unknown>;
+}
+
+/** Also checks on the return from the system settings, and completes the link once it is ready. */
+export function useMusicAccess(): MusicAccessQuery {
+  const { music } = useServices();
+  const completeMusicLink = useCompleteMusicLink();
+  const { data, isFetching, refetch } = useQuery({
+    queryKey: ["musicAccess"],
+    queryFn: async () => ({
+      access: await checkMusicAccess(music),
+      linkedServer: await music.getLinkedServer().catch(() => null),
+    }),
+    gcTime: 0,
+  });
+
+  const access = data?.access;
+  useEffect(() => {
+    if (access === "ready") completeMusicLink();
+  }, [access, completeMusicLink]);
+
+  return {
+    access,
+    linkedServer: data?.linkedServer ?? null,
+    isChecking: isFetching,
+    recheckAccess: refetch,
+  };
+}
