@@ -53,3 +53,7 @@ export function useSession<Selection>(selector: (state: SessionState) => Selecti
 export function useApi(): ApiClient {
   return useSessionContext().api;
 }
+
+export function useIsSignedIn(): boolean {
+  return useSession((state) => state.status === "signedIn");
+}

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from "zustand";
 
 import type { SecureStorage } from "~/services/SecureStorage";
 
-const tokenKey = "sessionToken";
+export const sessionTokenKey = "sessionToken";
 
 export interface SessionState {
   /** `expired` is signed out because the server rejected the token. */
@@ -21,16 +21,16 @@ export function createSessionStore(secureStorage: SecureStorage): SessionStore {
     token: null,
     async restoreSession() {
       // Android cannot decrypt a value that was restored from another device's backup.
-      const token = await secureStorage.getItem(tokenKey).catch(() => null);
+      const token = await secureStorage.getItem(sessionTokenKey).catch(() => null);
       set({ token, status: token ? "signedIn" : "signedOut" });
     },
     async startSession(token) {
-      await secureStorage.setItem(tokenKey, token);
+      await secureStorage.setItem(sessionTokenKey, token);
       set({ token, status: "signedIn" });
     },
     async endSession(status) {
       set({ token: null, status });
-      await secureStorage.removeItem(tokenKey);
+      await secureStorage.removeItem(sessionTokenKey);
     },
   }));
 }

@@ -1,0 +1,77 @@
+import { useState, type ReactElement } from "react";
+import { Modal } from "react-native";
+
+import { SongSearch } from "~/components/search/SongSearch";
+import {
+  CardRow,
+  Header,
+  Icon,
+  IconButton,
+  Screen,
+  Section,
+  SongRow,
+  ThemeProvider,
+} from "~/components/shared";
+import type { LibrarySong } from "~/services/music/MusicService";
+
+interface SeedFieldProps {
+  seed: LibrarySong | null;
+  onChange: (seed: LibrarySong | null) => void;
+}
+
+export function SeedField({ seed, onChange }: SeedFieldProps): ReactElement {
+  const [isSearching, setIsSearching] = useState(false);
+  const closeSearch = (): void => setIsSearching(false);
+
+  return (
+    <Section title="First song (optional)">
+      {seed ? (
+        <SongRow
+          catalogId={seed.catalogId}
+          title={seed.title}
+          subtitle={seed.artist}
+          isExplicit={seed.isExplicit}
+          className="rounded-card bg-surface p-2.5"
+          trailing={
+            <IconButton
+              icon="close"
+              variant="plain"
+              tone="muted"
+              accessibilityLabel="Remove first song"
+              onPress={() => onChange(null)}
+            />
+          }
+        />
+      ) : (
+        <CardRow
+          emoji="🎵"
+          title="Choose a first song"
+          subtitle="It plays as soon as the room opens."
+          onPress={() => setIsSearching(true)}
+        />
+      )}
+      <Modal
+        visible={isSearching}
+        animationType="slide"
+        statusBarTranslucent
+        navigationBarTranslucent
+        onRequestClose={closeSearch}
+      >
+        <ThemeProvider>
+          <Screen
+            isScrollable={false}
+            header={<Header title="First song" isModal onBack={closeSearch} />}
+          >
+            <SongSearch
+              renderAccessory={() => <Icon name="add-circle-outline" size={28} tone="primary" />}
+              onSelect={(song) => {
+                onChange(song);
+                closeSearch();
+              }}
+            />
+          </Screen>
+        </ThemeProvider>
+      </Modal>
+    </Section>
+  );
+}
