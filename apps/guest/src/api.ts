@@ -1,0 +1,3 @@
+import { createApiClient } from "@aux-populi/api";
+
+export const api = createApiClient({ baseUrl: window.location.origin });

@@ -1,0 +1,15 @@
+import type { ThemeName } from "@aux-populi/api";
+import { defaultThemeName, getThemeVariables, palettes } from "@aux-populi/theme";
+import { useLayoutEffect } from "react";
+
+/** Applies `themeName` to the page and to the browser's toolbar. */
+export function useDocumentTheme(themeName: ThemeName = defaultThemeName): void {
+  useLayoutEffect(() => {
+    for (const [name, value] of Object.entries(getThemeVariables(themeName))) {
+      document.documentElement.style.setProperty(name, value);
+    }
+    document
+      .querySelector('meta[name="theme-color"]')
+      ?.setAttribute("content", palettes[themeName].background);
+  }, [themeName]);
+}

@@ -1,0 +1,29 @@
+import { type DOMAttributes, useState } from "react";
+import { useDebouncedCallback } from "use-debounce";
+
+/** Long enough for a second tap to land on the row that the guest aimed at. */
+export const unfreezeDelayMs = 800;
+
+/** Returns `value` as it was when a press began on the element that has the returned handlers. */
+export function useFrozenWhilePressed<Value>(value: Value): [Value, DOMAttributes<HTMLElement>] {
+  const [frozenValue, setFrozenValue] = useState<Value | null>(null);
+  const unfreezeLater = useDebouncedCallback(() => setFrozenValue(null), unfreezeDelayMs);
+
+  function freezeValue(): void {
+    unfreezeLater.cancel();
+    setFrozenValue((currentValue) => currentValue ?? value);
+  }
+
+  // Not pointer events: the browser cancels those as soon as a touch starts to scroll.
+  return [
+    frozenValue ?? value,
+    {
+      onTouchStart: freezeValue,
+      onTouchEnd: (event) => event.touches.length === 0 && unfreezeLater(),
+      onTouchCancel: () => unfreezeLater(),
+      onMouseDown: freezeValue,
+      onMouseUp: () => unfreezeLater(),
+      onMouseLeave: () => unfreezeLater(),
+    },
+  ];
+}

@@ -1,0 +1,26 @@
+import react from "@vitejs/plugin-react";
+import autoprefixer from "autoprefixer";
+import tailwindcss from "tailwindcss";
+import { defineConfig } from "vite";
+import { compression } from "vite-plugin-compression2";
+
+import { enforceBundleBudget } from "./plugins/enforceBundleBudget";
+import { injectFavicon } from "./plugins/injectFavicon";
+import tailwindConfig from "./tailwind.config";
+
+export default defineConfig({
+  plugins: [
+    react(),
+    injectFavicon(),
+    enforceBundleBudget(110_000),
+    compression({ algorithms: ["gzip"], skipIfLargerOrEqual: false }),
+  ],
+  css: { postcss: { plugins: [tailwindcss(tailwindConfig), autoprefixer()] } },
+  build: {
+    outDir: "../../server/internal/guestpage/dist",
+    emptyOutDir: true,
+    target: ["safari14", "ios14", "chrome88", "firefox85"],
+    // The Content-Security-Policy allows no data: font.
+    assetsInlineLimit: 0,
+  },
+});
