@@ -1,5 +1,5 @@
 import { getFailureCode, type FailureCode } from "@aux-populi/api";
-import type { RoomClient, RoomState } from "@aux-populi/room-client";
+import { getNextTrack, type RoomClient, type RoomState } from "@aux-populi/room-client";
 import { shallow } from "zustand/vanilla/shallow";
 
 import type { LibrarySong, MusicService } from "~/services/music/MusicService";
@@ -29,6 +29,7 @@ export class FallbackSupplier {
   private songs: LibrarySong[] | null = null;
   /** For each rejected `catalogId`, the time at which it may be offered again. */
   private excludedUntil = new Map<string, number>();
+  private previousState: RoomState | null = null;
   private isSupplying = false;
   private retryAt = 0;
 
@@ -37,19 +38,31 @@ export class FallbackSupplier {
   /** A null `playlistId` selects random songs. Safe to call at any rate. */
   supplySong(state: RoomState, playlistId: string | null): void {
     if (this.isSupplying) return;
+    this.applyChanges(state, playlistId);
     const { settings, nextTrackId } = state.room;
-    const inputs = [playlistId, state.blockedSongs.length, ...Object.values(settings)];
+    if (!settings.isFallbackEnabled || nextTrackId !== null) {
+      this.retryAt = 0;
+      this.options.onProblemChange(null);
+    } else if (Date.now() >= this.retryAt) {
+      void this.runAttempts(state, playlistId);
+    }
+  }
+
+  private applyChanges(state: RoomState, playlistId: string | null): void {
+    const inputs = [playlistId, state.blockedSongs.length, ...Object.values(state.room.settings)];
     if (!shallow(inputs, this.inputs)) {
       this.inputs = inputs;
       this.songs = null;
       this.excludedUntil.clear();
       this.retryAt = 0;
     }
-    if (!settings.isFallbackEnabled || nextTrackId !== null) {
-      this.retryAt = 0;
-      this.options.onProblemChange(null);
-    } else if (Date.now() >= this.retryAt) {
-      void this.runAttempts(state, playlistId);
+    const previous = this.previousState ?? state;
+    this.previousState = state;
+    if (previous.room.nowPlayingId !== state.room.nowPlayingId) this.retryAt = 0;
+    // A removed track leaves no history, so its song would be the first candidate again.
+    const nextTrack = getNextTrack(previous);
+    if (nextTrack && !state.tracks[nextTrack.id]) {
+      this.excludedUntil.set(nextTrack.catalogId, Infinity);
     }
   }
 

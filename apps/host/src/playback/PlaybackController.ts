@@ -25,9 +25,11 @@ import { TrackPlayer } from "./TrackPlayer";
 
 export const maxUnplayableTrackCount = 3;
 
-export interface TrackPosition {
-  trackId: string;
+/** The part of the player's state that survives an app restart. */
+export interface SavedPlayer {
+  trackId: string | null;
   positionMs: number;
+  isPaused: boolean;
 }
 
 export interface PlaybackControllerOptions {
@@ -36,7 +38,7 @@ export interface PlaybackControllerOptions {
   deviceId: string;
   /** What an earlier run of the app left behind. */
   advances: Advance[];
-  position: TrackPosition | null;
+  savedPlayer: SavedPlayer | null;
   /** Called after each reconciliation. */
   onChange: () => void;
 }
@@ -53,7 +55,7 @@ export class PlaybackController {
 
   private isPaused: boolean;
   private unplayableTrackCount = 0;
-  private restoredPosition: TrackPosition | null;
+  private savedPlayer: SavedPlayer | null;
   private isClosed = false;
   private readonly player: TrackPlayer;
   private readonly reporter: PlaybackReporter;
@@ -61,7 +63,7 @@ export class PlaybackController {
 
   constructor(private readonly options: PlaybackControllerOptions) {
     this.advances = options.advances;
-    this.restoredPosition = options.position;
+    this.savedPlayer = options.savedPlayer;
     this.isPaused = this.shouldOpenPaused();
     this.preloader = new SongPreloader(options.music);
     this.player = new TrackPlayer(options.music, {
@@ -129,11 +131,12 @@ export class PlaybackController {
     this.player.close();
   }
 
-  // No device has claimed a new room, so its seed starts. An idle room has nothing to hold back.
+  // A track that was under way reopens paused. The seed of a room that no device has claimed
+  // starts, and so does the next request in an idle room.
   private shouldOpenPaused(): boolean {
-    const { room } = this.getRoomState();
-    const isIdle = room.nowPlayingId === null;
-    return !room.isPlaying || (room.hostDeviceId !== undefined && !isIdle);
+    if (this.savedPlayer) return this.savedPlayer.isPaused || this.savedPlayer.trackId !== null;
+    const { isPlaying, hostDeviceId, nowPlayingId } = this.getRoomState().room;
+    return !isPlaying || (hostDeviceId !== undefined && nowPlayingId !== null);
   }
 
   private advanceTrack(reason: SkipReason): void {
@@ -177,8 +180,8 @@ export class PlaybackController {
   }
 
   private mirrorOtherDevice(): void {
-    this.advances = [];
-    this.restoredPosition = null;
+    if (this.advances.length > 0) this.advances = [];
+    this.savedPlayer = null;
     this.unplayableTrackCount = 0;
     const state = this.getRoomState();
     this.isPaused = !state.room.isPlaying;
@@ -205,7 +208,7 @@ export class PlaybackController {
   private getStartPositionMs(track: Track | null): number {
     const { room } = this.getRoomState();
     if (!track) return 0;
-    if (track.id === this.restoredPosition?.trackId) return this.restoredPosition.positionMs;
+    if (track.id === this.savedPlayer?.trackId) return this.savedPlayer.positionMs;
     return track.id === room.nowPlayingId ? room.positionMs : 0;
   }
 

@@ -8,13 +8,13 @@ import type { LibrarySong } from "~/services/music/MusicService";
  */
 export function rankFallbackSongs(songs: LibrarySong[], state: RoomState): LibrarySong[] {
   const lastPlayIndexes = new Map<string, number>();
-  const unplayableCatalogIds = new Set<string>();
-  for (const { catalogId, playIndex = 0, isUnplayable } of Object.values(state.tracks)) {
+  const excludedCatalogIds = new Set<string>();
+  for (const { catalogId, playIndex = 0, isUnplayable, status } of Object.values(state.tracks)) {
     lastPlayIndexes.set(catalogId, Math.max(playIndex, lastPlayIndexes.get(catalogId) ?? 0));
-    if (isUnplayable) unplayableCatalogIds.add(catalogId);
+    if (isUnplayable || status === "playing") excludedCatalogIds.add(catalogId);
   }
   const getLastPlayIndex = (song: LibrarySong): number => lastPlayIndexes.get(song.catalogId) ?? 0;
   return songs
-    .filter((song) => !unplayableCatalogIds.has(song.catalogId))
+    .filter((song) => !excludedCatalogIds.has(song.catalogId))
     .sort((first, second) => getLastPlayIndex(first) - getLastPlayIndex(second));
 }

@@ -40,7 +40,7 @@ export class RoomSession {
   constructor(private readonly options: RoomSessionOptions) {
     const { services, api, token, deviceId, savedRoom } = options;
     const { music } = services;
-    const { roomState, advances, position } = savedRoom;
+    const { roomState, advances, player } = savedRoom;
     const client = new RoomClient({
       serverUrl: services.apiUrl,
       WebSocket: services.WebSocket,
@@ -62,7 +62,7 @@ export class RoomSession {
       music,
       deviceId,
       advances,
-      position,
+      savedPlayer: player,
       onChange: () => this.handlePlaybackChange(),
     });
     const timer = setInterval(() => this.handleTick(), tickIntervalMs);
@@ -72,6 +72,11 @@ export class RoomSession {
       music.subscribeToPlayback(() => this.checkDeadlines()),
       client.store.subscribe((state, previous) => this.handleRoomChange(state, previous)),
     ];
+  }
+
+  /** Runs every second. Call it once after construction, to publish the initial state. */
+  handleTick(): void {
+    this.checkDeadlines();
     this.playback.reconcile();
   }
 
@@ -87,11 +92,6 @@ export class RoomSession {
     this.playback.close();
     this.relay.close();
     this.client.close();
-  }
-
-  private handleTick(): void {
-    this.checkDeadlines();
-    this.playback.reconcile();
   }
 
   private checkDeadlines(): void {
@@ -117,11 +117,9 @@ export class RoomSession {
     if (!roomState) return;
     const { advances, store, positionStore } = this.playback;
     const { track, isPaused } = store.getState();
-    const position = track && {
-      trackId: track.id,
-      positionMs: positionStore.getState().positionMs,
-    };
-    this.options.storage.saveRoom({ roomState, advances, position }, !isPaused);
+    const { positionMs } = positionStore.getState();
+    const player = { trackId: track?.id ?? null, positionMs, isPaused };
+    this.options.storage.saveRoom({ roomState, advances, player });
 
     // Until the advances are acknowledged, `nextTrackId` is out of date.
     if (status === "online" && advances.length === 0 && this.playback.isPlaybackDevice()) {

@@ -56,6 +56,7 @@ export class RoomSessionManager {
     ]);
     if (generation !== this.generation) return;
     this.credentials = { token, deviceId };
+    this.lastClosedRoomId = undefined;
     if (savedRoom) this.openSession(savedRoom);
     else this.store.setState({ status: "closed" });
     if (this.requestedRoom) this.openRoom(this.requestedRoom);
@@ -80,15 +81,15 @@ export class RoomSessionManager {
     this.openSession({
       roomState: { room, viewer, guests: {}, tracks: {}, battle: null, blockedSongs: [] },
       advances: [],
-      position: null,
+      player: null,
     });
   }
 
   /** Stops the session and erases the saved room and the downloaded songs. */
   closeRoom(endReason: CloseReason | null = null): void {
     const { music, crashReporter } = this.options.services;
-    const isRoomErased = endReason === "ended" || endReason === "expired";
-    if (isRoomErased) this.lastClosedRoomId = this.getOpenRoomId();
+    if (endReason !== "replaced")
+      this.lastClosedRoomId = this.getOpenRoomId() ?? this.lastClosedRoomId;
     this.getOpenSession()?.close();
     this.roomStorage.clearRoom();
     music.clearSongCache().catch((error) => crashReporter.reportError(error));
@@ -116,6 +117,7 @@ export class RoomSessionManager {
       onEnd: (reason) => this.closeRoom(reason),
     });
     this.store.setState({ status: "open", session, endReason: null });
+    session.handleTick();
   }
 
   // Secure storage is excluded from backups, so a restored phone is a new device.

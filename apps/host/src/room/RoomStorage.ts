@@ -1,14 +1,15 @@
 import type { RoomState } from "@aux-populi/room-client";
+import { shallow } from "zustand/vanilla/shallow";
 
 import type { Advance } from "~/playback/localOrder";
-import type { TrackPosition } from "~/playback/PlaybackController";
+import type { SavedPlayer } from "~/playback/PlaybackController";
 import type { CrashReporter } from "~/services/CrashReporter";
 
 export const saveIntervalMs = 5_000;
 
 // Change the version when the saved shape changes: the room then reopens from the server.
 const roomKey = "openRoom.v1";
-const positionKey = "openRoomPosition.v1";
+const playerKey = "openRoomPlayer.v1";
 
 /** The subset of AsyncStorage that the room needs. */
 export interface KeyValueStorage {
@@ -21,12 +22,12 @@ export interface KeyValueStorage {
 export interface SavedRoom {
   roomState: RoomState;
   advances: Advance[];
-  position: TrackPosition | null;
+  player: SavedPlayer | null;
 }
 
 /** Persists the open room. A storage failure is reported and never interrupts playback. */
 export class RoomStorage {
-  private lastSaved: (SavedRoom & { isPlaying: boolean; savedAt: number }) | null = null;
+  private lastSaved: (SavedRoom & { savedAt: number }) | null = null;
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -34,39 +35,33 @@ export class RoomStorage {
   ) {}
 
   async loadRoom(): Promise<SavedRoom | null> {
-    const [room, position] = await Promise.all([
-      this.readValue<Omit<SavedRoom, "position">>(roomKey),
-      this.readValue<TrackPosition>(positionKey),
+    const [room, player] = await Promise.all([
+      this.readValue<Omit<SavedRoom, "player">>(roomKey),
+      this.readValue<SavedPlayer>(playerKey),
     ]);
-    return room && { ...room, position };
+    return room && { ...room, player };
   }
 
   /** Writes at once after an advance, a change of track or a pause, and otherwise every 5 s. */
-  saveRoom({ roomState, advances, position }: SavedRoom, isPlaying: boolean): void {
+  saveRoom({ roomState, advances, player }: SavedRoom): void {
     const last = this.lastSaved;
     const isDue =
-      !last ||
-      last.advances.length !== advances.length ||
-      last.position?.trackId !== position?.trackId ||
-      last.isPlaying !== isPlaying ||
+      last?.advances !== advances ||
+      last.player?.trackId !== player?.trackId ||
+      last.player?.isPaused !== player?.isPaused ||
       Date.now() - last.savedAt >= saveIntervalMs;
     if (!isDue) return;
-    this.lastSaved = { roomState, advances, position, isPlaying, savedAt: Date.now() };
-    // One value, because an acknowledged advance may go only with the state that includes it.
-    if (last?.roomState !== roomState || last.advances.length !== advances.length) {
+    this.lastSaved = { roomState, advances, player, savedAt: Date.now() };
+    // One value: dropping an acknowledged advance is safe only with the state that includes it.
+    if (last?.roomState !== roomState || last.advances !== advances) {
       this.writeValue(roomKey, { roomState, advances });
     }
-    if (
-      position?.positionMs !== last?.position?.positionMs ||
-      position?.trackId !== last?.position?.trackId
-    ) {
-      this.writeValue(positionKey, position);
-    }
+    if (!shallow(last?.player, player)) this.writeValue(playerKey, player);
   }
 
   clearRoom(): void {
     this.lastSaved = null;
-    for (const key of [roomKey, positionKey]) {
+    for (const key of [roomKey, playerKey]) {
       this.storage.removeItem(key).catch((error) => this.crashReporter.reportError(error));
     }
   }

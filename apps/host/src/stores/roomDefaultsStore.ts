@@ -19,7 +19,6 @@ export interface RoomDefaults {
 export interface RoomDefaultsState extends RoomDefaults {
   setFallbackPlaylist: (fallbackPlaylist: FallbackPlaylist | null) => void;
   rememberRoom: (room: Pick<Room, "theme" | "settings">) => void;
-  resetDefaults: () => void;
 }
 
 export type RoomDefaultsStore = StoreApi<RoomDefaultsState>;
@@ -47,7 +46,6 @@ export function createRoomDefaultsStore(storage: StateStorage): RoomDefaultsStor
           const settings = { ...roomSettings, isLocked: false, areRequestsPaused: false };
           if (theme !== get().theme || !shallow(settings, get().settings)) set({ theme, settings });
         },
-        resetDefaults: () => set(initialDefaults),
       }),
       { name: "roomDefaults", storage: createJSONStorage(() => storage) },
     ),
