@@ -45,6 +45,10 @@ func GenerateURL() (string, error) {
 
 // Create creates the database that databaseURL names, unless it exists.
 func Create(ctx context.Context, databaseURL string) error {
+	// A role with no CREATEDB can still use a database that exists.
+	if db, err := postgres.Open(ctx, databaseURL, 1); err == nil {
+		return postgres.Close(db)
+	}
 	err := executeStatement(ctx, databaseURL, "CREATE DATABASE %s")
 	if pgErr, ok := errors.AsType[*pgconn.PgError](err); ok && pgErr.Code == duplicateDatabaseCode {
 		return nil
