@@ -13,8 +13,9 @@ const variants = {
   text: { classes: "", tone: "primary" },
   danger: { classes: "border-2 border-danger", tone: "danger" },
   tonal: { classes: "bg-text/10", tone: "text" },
-  // The last two are for use on a gradient.
+  // The rest are for use on a gradient.
   inverse: { classes: "bg-background", tone: "text" },
+  inverseOutlined: { classes: "border-2 border-background", tone: "background" },
   inverseText: { classes: "", tone: "background" },
 } satisfies Record<string, { classes: string; tone: Tone }>;
 

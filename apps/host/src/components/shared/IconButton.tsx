@@ -17,6 +17,8 @@ interface IconButtonProps {
   /** Replaces the icon with a progress indicator. The button still accepts presses. */
   isBusy?: boolean;
   isDisabled?: boolean;
+  /** Ignores presses like `isDisabled`, but is not dimmed. For pauses too short to show. */
+  isInert?: boolean;
 }
 
 export function IconButton({
@@ -28,6 +30,7 @@ export function IconButton({
   tone = variant === "filled" ? "background" : "text",
   isBusy = false,
   isDisabled = false,
+  isInert = false,
 }: IconButtonProps): ReactElement {
   const color = useToneColor(tone);
   return (
@@ -35,7 +38,7 @@ export function IconButton({
       role="button"
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
-      disabled={isDisabled}
+      disabled={isDisabled || isInert}
       onPress={onPress}
       className={`items-center justify-center overflow-hidden rounded-full active:opacity-60 ${variant === "tonal" ? "bg-text/10" : ""} ${isDisabled ? "opacity-40" : ""}`}
       style={{ width: size, height: size }}

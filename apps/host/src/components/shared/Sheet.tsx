@@ -16,7 +16,7 @@ interface SheetProps {
   closeTitle?: string;
   /** Also called by the backdrop, Android's back button and VoiceOver's escape gesture. */
   onClose: () => void;
-  /** Buttons use the `inverse` and `inverseText` variants. */
+  /** Buttons use the `inverse` variants. */
   children: ReactNode;
 }
 
@@ -45,7 +45,13 @@ export function Sheet({
               style={{ paddingBottom: insets.bottom }}
             >
               <ScrollView bounces={false} contentContainerClassName="gap-2 px-6 pb-3 pt-6">
-                <Text role="heading" variant="heading" tone="background" className="text-center">
+                <Text
+                  role="heading"
+                  variant="heading"
+                  tone="background"
+                  numberOfLines={3}
+                  className="text-center"
+                >
                   {title}
                 </Text>
                 {message !== undefined && (

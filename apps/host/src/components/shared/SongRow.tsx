@@ -27,7 +27,7 @@ export function SongRow({
     <View className={`flex-row items-center gap-3 ${className}`}>
       <Artwork catalogId={catalogId} size={artworkSize} />
       <View className="flex-1 gap-0.5">
-        <Text isBold numberOfLines={1} className="text-left">
+        <Text testID="track-title" isBold numberOfLines={1} className="text-left">
           {title}
         </Text>
         <View className="flex-row items-center gap-1.5">

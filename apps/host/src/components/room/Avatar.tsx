@@ -1,0 +1,21 @@
+import type { Guest } from "@aux-populi/api";
+import { getInitial } from "@aux-populi/room-client";
+import { getAvatarColor } from "@aux-populi/theme";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { Text } from "~/components/shared";
+
+export function Avatar({ guest, size }: { guest: Guest; size: number }): ReactElement {
+  return (
+    <View
+      aria-hidden
+      className="items-center justify-center rounded-full"
+      style={{ width: size, height: size, backgroundColor: getAvatarColor(guest.id) }}
+    >
+      <Text variant={size > 30 ? "action" : "caption"} tone="background" allowFontScaling={false}>
+        {getInitial(guest.name)}
+      </Text>
+    </View>
+  );
+}
