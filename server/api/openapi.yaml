@@ -593,16 +593,16 @@ components:
     CloseCode:
       type: integer
       description: 4000 to 4499 mean reconnect. 4500 to 4999 mean stop.
-      enum: [4000, 4001, 4002, 4003, 4500, 4501, 4502, 4503, 4504, 4505, 4506]
+      enum: [4000, 4001, 4002, 4003, 4004, 4500, 4501, 4502, 4504, 4505, 4506]
       x-enum-varnames:
         - Restarting
         - SlowConsumer
         - Unavailable
         - RateLimited
+        - Replaced
         - Kicked
         - Ended
         - Expired
-        - Replaced
         - RoomNotFound
         - InvalidToken
         - Left

@@ -4,7 +4,6 @@ const closeReasons = {
   4500: "kicked",
   4501: "ended",
   4502: "expired",
-  4503: "replaced",
   4504: "roomNotFound",
   4505: "invalidToken",
   4506: "left",
