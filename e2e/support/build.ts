@@ -26,11 +26,11 @@ function exportHostPreview(): void {
     "npx",
     "expo",
     "export",
-    "dev",
     "--platform",
     "web",
     "--output-dir",
     "dist",
+    "dev",
   );
   rmSync(hostPreviewDirectory, { recursive: true, force: true });
   mkdirSync(path.dirname(hostPreviewDirectory), { recursive: true });
