@@ -88,8 +88,7 @@ export class RoomSessionManager {
   /** Stops the session and erases the saved room and the downloaded songs. */
   closeRoom(endReason: CloseReason | null = null): void {
     const { music, crashReporter } = this.options.services;
-    if (endReason !== "replaced")
-      this.lastClosedRoomId = this.getOpenRoomId() ?? this.lastClosedRoomId;
+    this.lastClosedRoomId = this.getOpenRoomId() ?? this.lastClosedRoomId;
     this.getOpenSession()?.close();
     this.roomStorage.clearRoom();
     music.clearSongCache().catch((error) => crashReporter.reportError(error));
