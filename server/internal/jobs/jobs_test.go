@@ -1,0 +1,79 @@
+package jobs_test
+
+import (
+	"context"
+	"errors"
+	"log/slog"
+	"testing"
+	"time"
+
+	"github.com/jonboulle/clockwork"
+	"github.com/redis/go-redis/v9"
+	"github.com/stretchr/testify/require"
+
+	"auxpopuli/server/dev/testredis"
+	"auxpopuli/server/internal/jobs"
+)
+
+const waitTimeout = time.Minute
+
+type fixture struct {
+	*jobs.Runner
+
+	clock     *clockwork.FakeClock
+	deletions chan struct{}
+}
+
+// startRunner returns after the first scan. Every deletion fails, which must not stop the runner.
+func startRunner(t *testing.T, redisServer *testredis.Server) fixture {
+	t.Helper()
+	client := redis.NewClient(&redis.Options{Network: "unix", Addr: redisServer.SocketPath, MaxRetries: -1, DialerRetries: 1})
+	f := fixture{clock: clockwork.NewFakeClock(), deletions: make(chan struct{}, 10)}
+	var err error
+	f.Runner, err = jobs.Start(jobs.Options{
+		Redis:  client,
+		Clock:  f.clock,
+		Logger: slog.New(slog.DiscardHandler),
+		DeleteExpiredData: func(context.Context) error {
+			f.deletions <- struct{}{}
+			return errors.New("database is unavailable")
+		},
+	})
+	require.NoError(t, err)
+	t.Cleanup(func() {
+		require.NoError(t, f.Stop(context.Background()))
+		require.NoError(t, client.Close())
+	})
+	f.requireDeletion(t)
+	return f
+}
+
+func (f fixture) requireDeletion(t *testing.T) {
+	t.Helper()
+	select {
+	case <-f.deletions:
+	case <-time.After(waitTimeout):
+		t.Fatalf("wait for DeleteExpiredData: timeout=%s", waitTimeout)
+	}
+}
+
+func TestExpiryTaskDeletesWithNoScan(t *testing.T) {
+	t.Parallel()
+	f := startRunner(t, testredis.Start(t))
+
+	f.ScheduleExpiry(time.Now().Add(-time.Minute))
+
+	f.requireDeletion(t)
+}
+
+func TestScanDeletesWhileRedisIsDown(t *testing.T) {
+	t.Parallel()
+	redisServer := testredis.Start(t)
+	require.NoError(t, redisServer.Stop())
+	f := startRunner(t, redisServer)
+	f.ScheduleExpiry(time.Now())
+
+	f.clock.Advance(jobs.ScanInterval)
+
+	f.requireDeletion(t)
+}
