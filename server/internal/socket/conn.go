@@ -35,6 +35,8 @@ type Conn struct {
 	queuedBytes int
 	isWriting   bool
 	isClosing   bool
+	// lastActivityAt is the time of the handshake or of the last message or pong.
+	lastActivityAt time.Time
 	// unsentCloseCode is written after the queue. It is 0 before Close and after the close frame.
 	unsentCloseCode protocol.CloseCode
 }

@@ -10,8 +10,10 @@ import (
 const (
 	// pingDelay is the silence after which the peer is pinged. A pong counts as activity, so a
 	// client whose timers are throttled in the background stays connected.
-	pingDelay   = 15 * time.Second
-	idleTimeout = 30 * time.Second
+	pingDelay = 12 * time.Second
+	// idleTimeout lets a silent host's presence time out first, so that "Host disconnected" counts
+	// from the start of the silence and not from the close.
+	idleTimeout = 45 * time.Second
 )
 
 // Handler receives a connection's messages, one at a time.
@@ -59,6 +61,13 @@ func (c *Conn) DiscardMessages() {
 	c.ReadMessages(0, nil)
 }
 
+// IsResponsive reports whether the connection is open and no ping is waiting for its pong.
+func (c *Conn) IsResponsive() bool {
+	c.mutex.Lock()
+	defer c.mutex.Unlock()
+	return !c.isClosing && time.Since(c.lastActivityAt) < pingDelay
+}
+
 // readMessage returns the first byteCount bytes of the next message. SetReadLimit does not
 // suffice, since it counts compressed bytes. The remainder is skipped without decompression.
 func (c *Conn) readMessage(byteCount int) ([]byte, error) {
@@ -72,6 +81,7 @@ func (c *Conn) readMessage(byteCount int) ([]byte, error) {
 func (c *Conn) extendIdleTimeout() {
 	c.mutex.Lock()
 	defer c.mutex.Unlock()
+	c.lastActivityAt = time.Now()
 	if !c.isClosing {
 		c.setReadTimeout(idleTimeout)
 	}

@@ -45,5 +45,5 @@ func (u *Upgrader) Upgrade(writer http.ResponseWriter, request *http.Request) (*
 		return nil, fmt.Errorf("upgrade to WebSocket: %w", err)
 	}
 	webSocket.SetReadLimit(maxWireBytes)
-	return &Conn{webSocket: webSocket}, nil
+	return &Conn{webSocket: webSocket, lastActivityAt: time.Now()}, nil
 }

@@ -7,6 +7,7 @@ import (
 	"fmt"
 
 	"auxpopuli/server/internal/protocol"
+	"auxpopuli/server/internal/room"
 )
 
 // Error is a failure that a client may see. Its message never holds text that a user typed.
@@ -29,6 +30,9 @@ func (e *Error) Error() string {
 func GetErrorBody(err error) protocol.ErrorBody {
 	if wireError, isWireError := errors.AsType[*Error](err); isWireError {
 		return protocol.ErrorBody{Code: wireError.Code, Message: wireError.Message}
+	}
+	if rejection, isRejection := errors.AsType[*room.RejectionError](err); isRejection {
+		return protocol.ErrorBody{Code: protocol.ErrorCode(rejection.Code), Message: rejection.Message}
 	}
 	return protocol.ErrorBody{Code: protocol.ErrorCodeUnavailable, Message: "storage is unavailable; the operation is safe to repeat"}
 }
