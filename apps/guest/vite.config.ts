@@ -8,6 +8,7 @@ import { enforceBundleBudget } from "./plugins/enforceBundleBudget";
 import { injectFavicon } from "./plugins/injectFavicon";
 import tailwindConfig from "./tailwind.config";
 
+// The scripts load this file through tsx, since it imports the TypeScript source of the theme.
 export default defineConfig({
   plugins: [
     react(),

@@ -19,7 +19,9 @@ export function useContender(battle: Battle, trackId: string): Contender | null 
       const track = getTrack(state, trackId);
       if (!track) return null;
       const streak = state.guests[track.requestedBy]?.streak ?? 0;
-      const result = battle.winnerTrackId === trackId ? "won" : "lost";
+      // If the host removes the winner before it starts, the other track plays.
+      const hasWon = battle.winnerTrackId === trackId || !getTrack(state, battle.winnerTrackId);
+      const result = hasWon ? "won" : "lost";
       return {
         track,
         requesterName: getRequesterName(state, track),

@@ -33,7 +33,7 @@ function DisplaySession(): ReactElement {
   useDocumentTheme(useRoomStore(({ roomState }) => roomState?.room.theme));
   useDocumentTitle(useRoomStore(({ roomState }) => roomState?.room.name));
 
-  if (closeReason === "invalidToken" || closeReason === "replaced") return invalidLinkScreen;
+  if (closeReason === "invalidToken") return invalidLinkScreen;
   if (closeReason) {
     return (
       <MessageScreen emoji="🌙" title="The party has ended" description="Thanks for the music." />

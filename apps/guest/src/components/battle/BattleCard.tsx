@@ -9,14 +9,14 @@ import { useContender } from "../../hooks/useContender";
 import { useIsOnline } from "../../hooks/useRoomClient";
 import { useVoteTally } from "../../hooks/useVoteTally";
 import { Button } from "../shared/Button";
-import { ContenderSummary } from "./ContenderSummary";
+import { ContenderSummary, RemovedContender } from "./ContenderSummary";
 
 export function BattleCard({ battle, trackId }: { battle: Battle; trackId: string }): ReactElement {
   const contender = useContender(battle, trackId);
   const isOnline = useIsOnline();
   const castVote = useCastVote();
   const { isVoted } = useVoteTally((state, votes) => getBattleTally(state, votes, trackId));
-  if (!contender) return <div />;
+  if (!contender) return <RemovedContender />;
 
   const { track, outcome } = contender;
   const isHighlighted = outcome === "undecided" ? isVoted : outcome === "won";

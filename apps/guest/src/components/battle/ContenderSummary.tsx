@@ -50,3 +50,12 @@ export function ContenderSummary(props: ContenderSummaryProps): ReactElement {
     </>
   );
 }
+
+/** Stands in for a track that the host removed after its battle was decided. */
+export function RemovedContender(): ReactElement {
+  return (
+    <p className="flex items-center justify-center rounded-[1.4em] border-2 border-dashed border-text/25 p-[1.5em] text-center text-muted">
+      Removed by the host
+    </p>
+  );
+}

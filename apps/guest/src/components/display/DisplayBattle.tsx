@@ -5,7 +5,7 @@ import type { ReactElement } from "react";
 import { useContender } from "../../hooks/useContender";
 import { BattleBar } from "../battle/BattleBar";
 import { BattleCountdown } from "../battle/BattleCountdown";
-import { ContenderSummary } from "../battle/ContenderSummary";
+import { ContenderSummary, RemovedContender } from "../battle/ContenderSummary";
 import { VersusBadge } from "../battle/VersusBadge";
 
 export function DisplayBattle({ battle }: { battle: Battle }): ReactElement {
@@ -27,7 +27,7 @@ export function DisplayBattle({ battle }: { battle: Battle }): ReactElement {
 
 function ContenderCard({ battle, trackId }: { battle: Battle; trackId: string }): ReactElement {
   const contender = useContender(battle, trackId);
-  if (!contender) return <div />;
+  if (!contender) return <RemovedContender />;
   const colorClass = trackId === battle.trackAId ? "border-primary" : "border-secondary";
   return (
     <article

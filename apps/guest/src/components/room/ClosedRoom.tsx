@@ -26,11 +26,6 @@ const messages: Partial<Record<CloseReason, MessageScreenProps>> = {
     ...endedMessage,
     description: "Rooms close after 24 hours. The queue, the votes and your name are erased.",
   },
-  replaced: {
-    emoji: "📱",
-    title: "Open in another tab",
-    description: "This room is open in too many tabs. You can continue in this one.",
-  },
 };
 
 interface ClosedRoomProps {
@@ -42,7 +37,7 @@ export function ClosedRoom({ reason, onRejoin }: ClosedRoomProps): ReactElement 
   const [, navigate] = useLocation();
   return (
     <MessageScreen {...(messages[reason] ?? endedMessage)}>
-      {(reason === "left" || reason === "replaced") && <Button onClick={onRejoin}>Rejoin</Button>}
+      {reason === "left" && <Button onClick={onRejoin}>Rejoin</Button>}
       <Button variant="outlined" onClick={() => navigate("/")}>
         Join another room
       </Button>

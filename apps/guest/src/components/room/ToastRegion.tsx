@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { useToastStore } from "../../stores/toast";
+import { dismissToast, useToastStore } from "../../stores/toast";
 
 export function ToastRegion(): ReactElement {
   const toast = useToastStore((store) => store.toast);
@@ -12,6 +12,8 @@ export function ToastRegion(): ReactElement {
       {toast && (
         <div
           key={toast.message}
+          data-testid="toast"
+          onClick={dismissToast}
           className="flex animate-rise items-center gap-3 rounded-input bg-text px-4 py-3.5 font-semibold text-background shadow-xl"
         >
           <span aria-hidden className="text-action">

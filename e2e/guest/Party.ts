@@ -1,0 +1,78 @@
+import type { BrowserContextOptions, Page } from "@playwright/test";
+
+import { GuestPage } from "../pages/GuestPage";
+import { getSong } from "../support/catalog";
+import type { DevServer } from "../support/DevServer";
+import { test as baseTest } from "../support/fixtures";
+import type { SocketGuest } from "../support/SocketGuest";
+import type { SocketHost, SocketHostOptions } from "../support/SocketHost";
+
+/** A room with a socket host, to which tests add socket guests and browsers. */
+export class Party {
+  private readonly guests = new Map<string, SocketGuest>();
+
+  constructor(
+    readonly server: DevServer,
+    readonly host: SocketHost,
+    readonly openPage: (options?: BrowserContextOptions) => Promise<Page>,
+    private readonly joinSocketGuest: (code: string, name: string) => Promise<SocketGuest>,
+  ) {}
+
+  /** Returns the socket guest with this name, who joins on the first call. */
+  async getGuest(name: string): Promise<SocketGuest> {
+    const guest = this.guests.get(name) ?? (await this.joinSocketGuest(this.host.code, name));
+    this.guests.set(name, guest);
+    return guest;
+  }
+
+  /** Requests each `[name, song]` in order. A song is a title or a catalog id. */
+  async requestSongs(...requests: [name: string, song: string][]): Promise<void> {
+    for (const [name, song] of requests) {
+      await (await this.getGuest(name)).requestSong(getSong(song).title);
+    }
+  }
+
+  async voteForSong(song: string, ...names: string[]): Promise<void> {
+    for (const name of names) await (await this.getGuest(name)).voteForSong(getSong(song).title);
+  }
+
+  async joinInBrowser(name = "Sam", options?: BrowserContextOptions): Promise<GuestPage> {
+    return new GuestPage(await this.openPage(options)).joinRoom(this.host.code, name);
+  }
+
+  async openDisplay(): Promise<Page> {
+    const page = await this.openPage({
+      viewport: { width: 1280, height: 720 },
+      deviceScaleFactor: 1,
+    });
+    await page.goto(await this.host.getDisplayUrl());
+    await page.getByRole("region", { name: "Now playing" }).waitFor();
+    return page;
+  }
+}
+
+export type OpenParty = (options?: SocketHostOptions) => Promise<Party>;
+
+export const test = baseTest.extend<{ openParty: OpenParty }>({
+  openParty: async ({ server, openSocketRoom, openBrowserPage, joinSocketGuest }, use) => {
+    await use(
+      async (options) =>
+        new Party(server, await openSocketRoom(options), openBrowserPage, joinSocketGuest),
+    );
+  },
+});
+
+/** Opens a room in which "Midnight Postcard" plays and two requests wait. */
+export async function openPlayingParty(
+  openParty: OpenParty,
+  options?: SocketHostOptions,
+): Promise<Party> {
+  const party = await openParty(options);
+  await party.requestSongs(
+    ["Maya", "Midnight Postcard"],
+    ["Theo", "Orbit Me"],
+    ["Priya", "Kitchen Disco"],
+  );
+  await party.host.reportPosition(88_000);
+  return party;
+}
