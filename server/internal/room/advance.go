@@ -1,7 +1,5 @@
 package room
 
-import "slices"
-
 func (command Skip) apply(change *transition) error {
 	if err := change.authorizePlayback(); err != nil {
 		return err
@@ -54,15 +52,10 @@ func (change *transition) startTrackIfIdle() bool {
 }
 
 func (change *transition) startTrack(track *trackEntry) {
-	if track.Status == TrackRemoved {
-		change.tracks = append(change.tracks, track)
-		slices.SortFunc(change.tracks, func(left, right *trackEntry) int {
-			return compareTrackSequence(left.Track, right.Track)
-		})
-	}
 	playedCount := len(change.filterTracks(func(other *trackEntry) bool { return other.Status == TrackPlayed }))
 	change.editTrack(track).Status = TrackPlaying
 	track.PlayIndex = playedCount + 1
+	change.updateTrackList(track)
 	change.room.NowPlayingID = track.ID
 	change.setPosition(0)
 

@@ -51,8 +51,12 @@ func (change *transition) cancelBattle() {
 		}
 	}
 	change.room.BattleID = ""
-	change.battle = Battle{}
-	clear(change.battleVotes)
+	change.deleteBattle()
+}
+
+func (state *State) deleteBattle() {
+	state.battle = Battle{}
+	clear(state.battleVotes)
 }
 
 // findBattleLeader returns the track of the battle that would play now: the winner or the one

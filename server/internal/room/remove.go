@@ -1,7 +1,5 @@
 package room
 
-import "slices"
-
 func (command Withdraw) apply(change *transition) error {
 	track, err := change.authorizeTrackCommand(RoleGuest, command.TrackID)
 	if err != nil {
@@ -45,7 +43,7 @@ func (change *transition) removeTrack(track *trackEntry) {
 		change.setTrackVote(track, guest, false)
 	}
 	change.editTrack(track).Status = TrackRemoved
-	change.tracks = slices.DeleteFunc(change.tracks, func(other *trackEntry) bool { return other == track })
+	change.updateTrackList(track)
 	if change.battle.hasTrack(track.ID) && (change.battle.Status == BattleOpen || change.findBattleLeader() == nil) {
 		change.cancelBattle()
 	}

@@ -5,6 +5,9 @@ const (
 	RequestLimit = 3
 	// maxWaitingTracks is the number of queued and battling tracks allowed per room.
 	maxWaitingTracks = 1000
+	// maxGuestTrackRecords bounds one guest's tracks of every status, which requesting and
+	// withdrawing would let grow.
+	maxGuestTrackRecords = 1000
 )
 
 func (command Request) apply(change *transition) error {
@@ -26,6 +29,9 @@ func (command Request) apply(change *transition) error {
 	}
 	if len(change.filterWaitingTracks(guestID)) >= RequestLimit {
 		return reject(CodeRequestLimitReached, "guest has reached requestLimit=%d", RequestLimit)
+	}
+	if change.countTrackRecords(guestID) >= maxGuestTrackRecords {
+		return reject(CodeQueueFull, "guest has reached their track record limit=%d", maxGuestTrackRecords)
 	}
 	return change.addTrack(Track{Song: command.Song, RequestedBy: guestID, CommandID: command.CommandID})
 }
@@ -89,4 +95,14 @@ func (state *State) filterWaitingTracks(requester string) []*trackEntry {
 	return state.filterTracks(func(track *trackEntry) bool {
 		return track.isWaiting() && track.RequestedBy == requester
 	})
+}
+
+func (state *State) countTrackRecords(requester string) int {
+	recordCount := 0
+	for _, track := range state.tracksByID {
+		if track.RequestedBy == requester {
+			recordCount++
+		}
+	}
+	return recordCount
 }

@@ -110,3 +110,14 @@ func TestQueueHoldsAtMost1000Tracks(t *testing.T) {
 	f.requireRejection(room.CodeQueueFull, host, room.Enqueue{Song: buildSong("h1"), Kind: room.EnqueuePick})
 	f.requireRejection(room.CodeQueueFull, asGuest("ann"), room.Request{Song: buildSong("a1")})
 }
+
+func TestRequestBoundsTrackRecordsPerGuest(t *testing.T) {
+	f := newPlayingRoom(t, room.ModeVoting)
+	for range 1000 {
+		f.request("ann", "a1")
+		f.mustApply(asGuest("ann"), room.Withdraw{TrackID: f.getRoom().NextTrackID})
+	}
+
+	f.requireRejection(room.CodeQueueFull, asGuest("ann"), room.Request{Song: buildSong("a1")})
+	f.requireSongAccepted(buildSong("c1"))
+}

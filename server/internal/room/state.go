@@ -42,38 +42,6 @@ type blockedEntry struct {
 	matchKey string
 }
 
-// Restore builds a room's state from its stored records and computes the derived fields.
-func Restore(records Records) *State {
-	state := &State{
-		room:        records.Room,
-		guestsByID:  make(map[string]*guestEntry, len(records.Guests)),
-		tracksByID:  make(map[string]*trackEntry, len(records.Tracks)),
-		battleVotes: map[string]string{},
-	}
-	for _, guest := range slices.SortedFunc(slices.Values(records.Guests), compareGuestSequence) {
-		state.insertGuest(guest)
-	}
-	for _, track := range slices.SortedFunc(slices.Values(records.Tracks), compareTrackSequence) {
-		state.insertTrack(track.clearDerived())
-	}
-	for _, song := range records.BlockedSongs {
-		state.insertBlockedSong(song)
-	}
-	if records.Battle != nil {
-		state.battle = records.Battle.clearDerived()
-	}
-	for _, vote := range records.Votes {
-		if vote.BattleID == "" {
-			state.tracksByID[vote.TrackID].setVoter(state.guestsByID[vote.GuestID], true)
-		} else {
-			state.addBattleVoter(vote.GuestID, vote.TrackID)
-		}
-	}
-	state.beginTransition(Input{}).updateDerivedFields()
-	state.resetPendingWrites()
-	return state
-}
-
 // GetRoom returns the room's record.
 func (state *State) GetRoom() Room {
 	return state.room
@@ -145,11 +113,22 @@ func (state *State) insertGuest(guest Guest) *guestEntry {
 
 func (state *State) insertTrack(track Track) *trackEntry {
 	entry := &trackEntry{Track: track, matchKey: buildMatchKey(track.Title, track.Artist)}
-	if track.Status != TrackRemoved {
-		state.tracks = append(state.tracks, entry)
-	}
 	state.tracksByID[track.ID] = entry
+	state.updateTrackList(entry)
 	return entry
+}
+
+// updateTrackList lists track in State.tracks unless its status is TrackRemoved.
+func (state *State) updateTrackList(track *trackEntry) {
+	index, isListed := slices.BinarySearchFunc(state.tracks, track.Sequence, func(other *trackEntry, sequence int) int {
+		return cmp.Compare(other.Sequence, sequence)
+	})
+	isRemoved := track.Status == TrackRemoved
+	if isListed && isRemoved {
+		state.tracks = slices.Delete(state.tracks, index, index+1)
+	} else if !isListed && !isRemoved {
+		state.tracks = slices.Insert(state.tracks, index, track)
+	}
 }
 
 // findTrack returns the earliest track that satisfies isMatch and is not removed, or nil.

@@ -81,8 +81,7 @@ func (change *transition) setTrackVote(track *trackEntry, guest *guestEntry, isV
 func (change *transition) setBattleVote(guestID, trackID string) {
 	if previousTrackID, hasVoted := change.battleVotes[guestID]; hasVoted {
 		change.pending.deleteVote(change.buildVote(previousTrackID, guestID, change.battle.ID))
-		change.battle.addVotes(previousTrackID, -1)
-		delete(change.battleVotes, guestID)
+		change.removeBattleVoter(guestID)
 	}
 	if trackID != "" {
 		vote := change.buildVote(trackID, guestID, change.battle.ID)
@@ -98,6 +97,11 @@ func (change *transition) buildVote(trackID, guestID, battleID string) Vote {
 func (state *State) addBattleVoter(guestID, trackID string) {
 	state.battleVotes[guestID] = trackID
 	state.battle.addVotes(trackID, 1)
+}
+
+func (state *State) removeBattleVoter(guestID string) {
+	state.battle.addVotes(state.battleVotes[guestID], -1)
+	delete(state.battleVotes, guestID)
 }
 
 func (battle *Battle) addVotes(trackID string, count int) {

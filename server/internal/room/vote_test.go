@@ -119,3 +119,10 @@ func TestBattleVoteRejectsReplacedBattle(t *testing.T) {
 
 	f.requireRejection(room.CodeBattleClosed, asGuest("cat"), lateVote)
 }
+
+func TestViewerWithoutGuestIDHasEmptyVotes(t *testing.T) {
+	f := newBattleRoom(t)
+	f.vote("a1", "cat")
+
+	require.Equal(t, room.GuestVotes{TrackIDs: []string{}}, f.state.GetGuestVotes(""))
+}
