@@ -7,6 +7,8 @@ export interface HostLogin {
   password: string;
 }
 
+type BillingControl = "setOfferOutcome" | "setPurchaseOutcome" | "setRestorablePass";
+
 export interface RoomOptions {
   name?: string;
   mode?: "Voting" | "Battle" | "Jukebox";
@@ -98,6 +100,11 @@ export class HostApp {
     await this.pressButton(/^Buy/);
     await expect(this.getText("Your Party Pass is active.")).toBeVisible();
     await expect(this.page).not.toHaveURL(/party-pass/);
+  }
+
+  /** Calls a control of the preview's fake store, apps/host/dev/billing/FakeBilling.ts. */
+  async controlBilling(control: BillingControl, value: string): Promise<void> {
+    await this.page.evaluate(`auxPopuliDev.billing.${control}(${JSON.stringify(value)})`);
   }
 
   private async submitLogin(buttonName: string, { email, password }: HostLogin): Promise<void> {

@@ -10,5 +10,5 @@ module.exports = {
   userInterfaceStyle: expo.userInterfaceStyle,
   backgroundColor: expo.backgroundColor,
   platforms: [...expo.platforms, "web"],
-  web: { bundler: "metro", output: "single", favicon: "../assets/splash-icon.png" },
+  web: { bundler: "metro", output: "single" },
 };

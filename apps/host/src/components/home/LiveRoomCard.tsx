@@ -50,13 +50,24 @@ export function LiveRoomCard({ room }: { room: Room }): ReactElement {
 function CurrentSongRow(): ReactElement {
   const track = usePlayback((state) => state.track);
   return (
-    <SongRow
-      catalogId={track?.catalogId ?? ""}
-      title={track?.title ?? "Nothing playing"}
-      subtitle={track?.artist ?? "Waiting for a request"}
-      artworkSize={48}
-      className="rounded-input bg-background p-2 pr-3"
-      trailing={<Icon name="chevron-forward" size={18} />}
-    />
+    <View className="min-h-16 flex-row items-center gap-2 rounded-input bg-background p-2 pr-3">
+      {track ? (
+        <SongRow
+          catalogId={track.catalogId}
+          title={track.title}
+          subtitle={track.artist}
+          artworkSize={48}
+          className="flex-1"
+        />
+      ) : (
+        <View className="flex-1 gap-0.5 pl-2.5">
+          <Text isBold>Nothing playing</Text>
+          <Text variant="caption" tone="muted">
+            Add a song or wait for requests.
+          </Text>
+        </View>
+      )}
+      <Icon name="chevron-forward" size={18} />
+    </View>
   );
 }

@@ -1,6 +1,8 @@
+import { useQueryClient } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { queryKeys } from "~/api/queryKeys";
 import { ErrorState, Skeleton, Text, useIsShortWindow } from "~/components/shared";
 import { useOpenRoom } from "~/hooks/useOpenRoom";
 import { useOpenRoomState } from "~/room/roomHooks";
@@ -11,7 +13,8 @@ import { NoRoomState } from "./NoRoomState";
 export function RoomOverview(): ReactElement {
   const isShortWindow = useIsShortWindow();
   const room = useOpenRoomState((state) => state.room);
-  const { isPending, isError, refetch } = useOpenRoom();
+  const { isPending, isError } = useOpenRoom();
+  const queryClient = useQueryClient();
 
   if (room) {
     return (
@@ -33,7 +36,7 @@ export function RoomOverview(): ReactElement {
       <ErrorState
         title="Can't reach the server."
         message="Check your connection and try again."
-        onRetry={() => void refetch()}
+        onRetry={() => void queryClient.refetchQueries({ queryKey: queryKeys.account })}
       />
     );
   }
