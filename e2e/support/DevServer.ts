@@ -18,8 +18,11 @@ export class DevServer {
     private readonly logLines: string[],
   ) {}
 
-  static async start(environment: Record<string, string> = {}): Promise<DevServer> {
-    const serverProcess = spawn(devServerBinary, ["-storage=temporary"], {
+  static async start(
+    environment: Record<string, string> = {},
+    storage: "temporary" | "memory" = "temporary",
+  ): Promise<DevServer> {
+    const serverProcess = spawn(devServerBinary, [`-storage=${storage}`], {
       cwd: serverDirectory,
       env: { ...process.env, HTTP_ADDRESS: "127.0.0.1:0", ...environment },
     });
