@@ -43,11 +43,6 @@ export class FakeLibrary {
     this.index.addSongs(fakeSongs);
   }
 
-  async isLinked(): Promise<boolean> {
-    const permission = await this.permission();
-    return permission === "granted" || permission === "unreachable";
-  }
-
   async permission(): Promise<MusicPermission> {
     if (
       this.permissionState === "undetermined" &&

@@ -80,8 +80,6 @@ export type ArtworkSource = number | { uri: string; cacheKey?: string };
 /** A music catalog and its player. Every promise rejects with a `MusicError`. */
 export interface MusicService {
   readonly linkMethod: LinkMethod;
-  /** Whether this device has a link, valid or not. It sends no request. */
-  isLinked(): Promise<boolean>;
   /** Reports the state of the link. It never prompts and never rejects. */
   permission(): Promise<MusicPermission>;
   /** Whether the linked account may play songs. */

@@ -11,6 +11,7 @@ import type { AudioOutput, AudioOutputStatus } from "./AudioOutput";
 
 const staleStatusToleranceSeconds = 2;
 const endToleranceSeconds = 0.3;
+const minRecoveredPlayMs = 2000;
 
 export interface SongSource {
   uri: string;
@@ -40,6 +41,7 @@ interface CurrentSong {
   durationMs: number;
   shouldPlay: boolean;
   isAudible: boolean;
+  failurePositionMs?: number;
 }
 
 /** Plays one song at a time, and turns the output's statuses into `PlaybackEvent`s. */
@@ -185,10 +187,11 @@ export class SongPlayer {
 
   /**
    * The output's errors do not tell a broken song from a broken network. A song is `unplayable`
-   * only if it fails twice while the library responds.
+   * only if it fails twice at one position while the library responds.
    */
   private async recoverSong(song: CurrentSong): Promise<void> {
-    const isFirstFailure = song.sourceKind === "preferred";
+    const previousFailureMs = song.failurePositionMs;
+    song.failurePositionMs = song.positionMs;
     song.sourceKind = song.phase === "started" ? "stream" : "transcoded";
     song.phase = "resolving";
     song.isAudible = false;
@@ -198,8 +201,9 @@ export class SongPlayer {
     } catch (error) {
       return this.failSong(song, toPlaybackErrorCode(error));
     }
-    if (isFirstFailure) await this.loadSong(song);
-    else this.failSong(song, "unplayable");
+    if (previousFailureMs === undefined) return this.loadSong(song);
+    const hasAdvanced = song.positionMs - previousFailureMs > minRecoveredPlayMs;
+    this.failSong(song, hasAdvanced ? "network" : "unplayable");
   }
 
   private failSong(song: CurrentSong, code: PlaybackErrorCode): void {

@@ -1,4 +1,4 @@
-import MiniSearch, { type SearchOptions } from "minisearch";
+import MiniSearch from "minisearch";
 
 import { maxSearchResultCount } from "../MusicService";
 import { tokenizeText } from "./tokenizeText";
@@ -10,17 +10,10 @@ export interface IndexedSong {
   album: string;
 }
 
-const exactOptions: SearchOptions = {
-  combineWith: "AND",
-  boost: { title: 3, artist: 2 },
-  // A first letter on its own would expand to a large part of the catalog.
-  prefix: (token, index, tokens) => token.length > 1 || (index > 0 && index === tokens.length - 1),
-};
-
-const fuzzyOptions: SearchOptions = {
-  ...exactOptions,
-  fuzzy: (token) => (token.length > 3 ? 1 : false),
-};
+const fieldBoosts = { title: 3, artist: 2 };
+const minFuzzyTokenLength = 4;
+// Bounds the work for a prefix of one or two letters, which can match most of a large catalog.
+const maxPrefixMatchCount = 2000;
 
 /** An in-memory full-text index over title, artist and album. */
 export class SongIndex<Song extends IndexedSong> {
@@ -46,10 +39,40 @@ export class SongIndex<Song extends IndexedSong> {
 
   /** Matches every word of `term` in any order, and tolerates a typo if nothing else matches. */
   searchSongs(term: string): Song[] {
-    const exactMatches = this.index.search(term, exactOptions);
-    const matches = exactMatches.length > 0 ? exactMatches : this.index.search(term, fuzzyOptions);
-    return matches
+    // The longest token is usually the rarest, and so leaves the fewest songs to score.
+    const tokens = [...new Set(tokenizeText(term))].sort(
+      (left, right) => right.length - left.length,
+    );
+    const exactScores = this.scoreSongs(tokens, false);
+    const scores = exactScores.size > 0 ? exactScores : this.scoreSongs(tokens, true);
+    return [...scores]
+      .sort(([, left], [, right]) => right - left)
       .slice(0, maxSearchResultCount)
-      .flatMap((match) => this.songsById.get(match.id as string) ?? []);
+      .flatMap(([catalogId]) => this.songsById.get(catalogId) ?? []);
+  }
+
+  /**
+   * Returns the score of each song that matches all `tokens`. MiniSearch's own AND scores every
+   * match of every token first, which takes several times as long for a word like "the".
+   */
+  private scoreSongs(tokens: string[], isFuzzy: boolean): Map<string, number> {
+    let scores: Map<string, number> | null = null;
+    for (const token of tokens) {
+      const candidates: Map<string, number> | null = scores;
+      let prefixMatchCount = 0;
+      const matches = this.index.search(token, {
+        boost: fieldBoosts,
+        prefix: true,
+        fuzzy: isFuzzy && token.length >= minFuzzyTokenLength ? 1 : false,
+        // A boost of 0 skips the song.
+        boostDocument: (catalogId: string, indexedToken) => {
+          if (candidates) return Number(candidates.has(catalogId));
+          return Number(indexedToken === token || ++prefixMatchCount <= maxPrefixMatchCount);
+        },
+      });
+      scores = new Map(matches.map(({ id, score }) => [id, score + (candidates?.get(id) ?? 0)]));
+      if (scores.size === 0) break;
+    }
+    return scores ?? new Map();
   }
 }

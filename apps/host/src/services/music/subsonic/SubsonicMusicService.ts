@@ -45,10 +45,6 @@ export class SubsonicMusicService implements MusicService {
     });
   }
 
-  async isLinked(): Promise<boolean> {
-    return (await this.findLibrary()) !== null;
-  }
-
   async permission(): Promise<MusicPermission> {
     try {
       const library = await this.findLibrary();

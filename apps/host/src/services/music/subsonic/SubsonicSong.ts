@@ -28,11 +28,15 @@ export interface SubsonicSong {
   isExplicit?: boolean;
 }
 
+// Matches an empty name and the placeholders that servers send for an untagged file.
+const unknownArtistPattern = /^(\[unknown( artist)?\])?$/i;
+
 export function toSubsonicSong(entry: SongEntry): SubsonicSong {
+  const artist = String(entry.artist ?? "").trim();
   return {
     catalogId: String(entry.id),
     title: String(entry.title).trim() || "Untitled",
-    artist: String(entry.artist ?? "").trim() || "Unknown artist",
+    artist: unknownArtistPattern.test(artist) ? "Unknown artist" : artist,
     album: String(entry.album ?? ""),
     durationMs: Math.max(0, Math.round((entry.duration ?? 0) * 1000)),
     sizeBytes: entry.size ?? 0,

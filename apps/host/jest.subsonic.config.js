@@ -1,0 +1,7 @@
+/** The adapter against a real library server. These tests need supysonic and ffmpeg. */
+module.exports = {
+  testEnvironment: "node",
+  roots: ["<rootDir>/src"],
+  testMatch: ["**/*.subsonic.test.ts"],
+  testTimeout: 60_000,
+};
