@@ -156,7 +156,7 @@ export class HostDashboard {
   async kickGuest(name: string): Promise<void> {
     await this.openTab("Crew");
     await this.getButton(`Kick ${name}`).click();
-    await this.pressSheetButton("Kick");
+    await this.pressSheetButton("Kick them out");
   }
 
   async changeMode(name: ModeName): Promise<void> {

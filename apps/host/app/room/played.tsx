@@ -28,7 +28,7 @@ export default function PlayedScreen(): ReactElement {
       ) : (
         <EmptyState
           emoji="📜"
-          title="Nothing has played yet."
+          title="Nothing played yet."
           message="Your set list grows with every song."
         />
       )}

@@ -27,7 +27,7 @@ export const GuestRow = memo(function GuestRow({ guest, onKick }: GuestRowProps)
             {guest.name}
           </Text>
           {guest.streak > 0 && (
-            <View>
+            <View className="-my-1">
               <Chip
                 title={formatStreak(guest.streak)}
                 accessibilityLabel={`${formatCount(guest.streak, "win")} in a row`}

@@ -17,7 +17,7 @@ export function KickSheet({ guest, onClose }: KickSheetProps): ReactElement | nu
       isVisible
       title={`Kick ${guest.name}?`}
       message="They leave the room, and their requests and votes go with them."
-      confirmTitle="Kick"
+      confirmTitle="Kick them out"
       closeTitle="Let them stay"
       onConfirm={() => {
         onClose();

@@ -18,8 +18,8 @@ export function IdlePlayer(): ReactElement {
     const waitingText = waitingCount > 0 ? ` ${formatCount(waitingCount, "song")} so far.` : "";
     return (
       <EmptyState
-        emoji="🚪"
-        title="Doors aren't open yet."
+        emoji="⏳"
+        title="The music is on hold."
         message={`Requests pile up until you press Play.${waitingText}`}
       >
         <Button title="Play" icon="play" isDisabled={isOtherDevice} onPress={play} />

@@ -30,6 +30,7 @@ export function PlaybackBanner(): ReactElement | null {
   if (problem) {
     return (
       <Banner
+        key={problem}
         icon="warning"
         message={playbackProblemMessages[problem]}
         action={{ title: "Retry", onPress: play }}

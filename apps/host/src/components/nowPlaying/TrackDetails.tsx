@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { Avatar } from "~/components/room/Avatar";
+import { markLeftToRight } from "~/components/room/leftToRightText";
 import { Chip, Text, useIsShortWindow } from "~/components/shared";
 import { useRoomState } from "~/room/roomHooks";
 
@@ -20,8 +21,13 @@ export function TrackDetails({ track }: { track: Track }): ReactElement {
       >
         {track.title}
       </Text>
-      <View className="flex-row items-center gap-3">
-        <Text tone="muted" numberOfLines={1} className="flex-1 text-left">
+      <View className="flex-row items-center gap-2">
+        <Text
+          variant={isShortWindow ? "detail" : "body"}
+          tone="muted"
+          numberOfLines={1}
+          className="flex-1 text-left"
+        >
           {track.artist}
         </Text>
         <View className="max-w-[58%] flex-row">
@@ -40,7 +46,7 @@ function RequesterChip({ track }: { track: Track }): ReactElement {
   if (track.requestedBy === hostRequesterId) return <Chip title="Host pick" />;
   return (
     <Chip
-      title={`${name}'s request`}
+      title={markLeftToRight(`${name}'s request`)}
       leading={guest && guest.status !== "kicked" && <Avatar guest={guest} size={20} />}
     />
   );

@@ -18,7 +18,8 @@ interface BattleCardProps {
 
 export function BattleCard({ track, winnerTrackId, onPress }: BattleCardProps): ReactElement {
   const { width } = useWindowDimensions();
-  const maxArtworkSize = useIsShortWindow() ? 140 : 220;
+  const isShortWindow = useIsShortWindow();
+  const maxArtworkSize = isShortWindow ? 140 : 220;
   const artworkSize = Math.min((width - 2 * sizes.gutter - horizontalSpacing) / 2, maxArtworkSize);
   const requesterName = useRoomState((state) => getRequesterName(state, track));
   const streak = useRoomState(({ guests }) => guests[track.requestedBy]?.streak ?? 0);
@@ -41,13 +42,13 @@ export function BattleCard({ track, winnerTrackId, onPress }: BattleCardProps): 
           </View>
         )}
       </View>
-      <View className="gap-0.5 px-1 pb-1">
+      <View className="grow gap-0.5 px-1 pb-1">
         <Text
           testID="track-title"
           variant="detail"
           tone={isLoser ? "muted" : "text"}
           isBold
-          numberOfLines={2}
+          numberOfLines={isShortWindow ? 1 : 2}
           className="text-left"
         >
           {track.title}
@@ -55,7 +56,7 @@ export function BattleCard({ track, winnerTrackId, onPress }: BattleCardProps): 
         <Text variant="caption" tone="muted" numberOfLines={1} className="text-left">
           {track.artist}
         </Text>
-        <View className="flex-row gap-1">
+        <View className="mt-auto flex-row gap-1">
           <Text variant="caption" isBold numberOfLines={1} className="shrink">
             {requesterName}
           </Text>

@@ -7,7 +7,7 @@ import {
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { Chip, Icon, Text } from "~/components/shared";
+import { Chip, Icon, Text, useIsShortWindow } from "~/components/shared";
 import { usePlaybackPosition, useRoomState } from "~/room/roomHooks";
 
 import { BattleCard } from "./BattleCard";
@@ -18,6 +18,7 @@ interface BattlePanelProps {
 }
 
 export function BattlePanel({ onSelectTrack }: BattlePanelProps): ReactElement | null {
+  const isShortWindow = useIsShortWindow();
   const battle = useRoomState((state) => state.battle);
   const trackA = useRoomState((state) => getTrack(state, battle?.trackAId));
   const trackB = useRoomState((state) => getTrack(state, battle?.trackBId));
@@ -28,7 +29,7 @@ export function BattlePanel({ onSelectTrack }: BattlePanelProps): ReactElement |
     <View className="gap-2.5">
       <View className="flex-row items-center justify-between gap-2">
         <Text role="heading" variant="label" tone="muted" className="flex-1">
-          Battle for next song
+          {isShortWindow ? "For next song" : "Battle for next song"}
         </Text>
         <BattleCountdown />
       </View>

@@ -58,7 +58,9 @@ export const QueueRow = memo(function QueueRow({
           onAccessibilityAction={({ nativeEvent }) =>
             removeTrack(nativeEvent.actionName === "block")
           }
-          onPress={() => onSelect(trackId)}
+          onPress={() => {
+            if (!isSwiped) onSelect(trackId);
+          }}
           className={`py-[7px] active:opacity-60 ${isUpNext ? "mx-2 my-1.5 gap-1.5 rounded-card border-2 border-primary bg-surface px-2.5 pb-2.5" : "px-gutter"}`}
         >
           {isUpNext && (

@@ -6,6 +6,8 @@ import { View } from "react-native";
 
 import { Text } from "~/components/shared";
 
+const smallAvatarMaxSize = 30;
+
 export function Avatar({ guest, size }: { guest: Guest; size: number }): ReactElement {
   return (
     <View
@@ -13,7 +15,12 @@ export function Avatar({ guest, size }: { guest: Guest; size: number }): ReactEl
       className="items-center justify-center rounded-full"
       style={{ width: size, height: size, backgroundColor: getAvatarColor(guest.id) }}
     >
-      <Text variant={size > 30 ? "action" : "caption"} tone="background" allowFontScaling={false}>
+      <Text
+        variant={size > smallAvatarMaxSize ? "action" : "caption"}
+        isBold={size <= smallAvatarMaxSize}
+        tone="background"
+        allowFontScaling={false}
+      >
         {getInitial(guest.name)}
       </Text>
     </View>

@@ -3,7 +3,7 @@ import type { FallbackProblem, PlaybackProblem } from "~/playback/playbackStore"
 export const playbackProblemMessages: Record<PlaybackProblem, string> = {
   startTimeout: "This song is taking too long to start.",
   network: "Can't reach your music library.",
-  unauthorized: "Your music library refused the login.",
+  unauthorized: "Your music library refused the login. Relink it in Account.",
   unplayableTracks: "Paused: three songs in a row wouldn't play.",
   otherDevice: "Another phone is playing the music.",
 };

@@ -40,6 +40,7 @@ export function useTabBarOptions(): BottomTabNavigationOptions {
     tabBarStyle: {
       height: tabBarHeight + insets.bottom,
       paddingTop: 2,
+      paddingHorizontal: 6,
       backgroundColor: palette.surface,
       borderTopWidth: 0,
     },

@@ -27,7 +27,7 @@ export function FallbackSourceSetting(): ReactElement {
     <>
       <LinkRow
         title="Play from"
-        description="Requests always go first"
+        description="Requests go first"
         value={playlist?.name ?? randomSourceTitle}
         onPress={() => setIsSheetVisible(true)}
       />

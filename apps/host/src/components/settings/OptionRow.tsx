@@ -18,7 +18,7 @@ export function OptionRow({ title, detail, isSelected, onPress }: OptionRowProps
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      className={`min-h-[48px] flex-row items-center gap-3 rounded-full px-5 py-2 active:opacity-70 ${isSelected ? "bg-background" : "bg-background/10"}`}
+      className={`min-h-target flex-row items-center gap-3 rounded-full px-5 py-2 active:opacity-70 ${isSelected ? "bg-background" : "bg-background/10"}`}
     >
       <Text isBold tone={tone} numberOfLines={2} className="flex-1">
         {title}

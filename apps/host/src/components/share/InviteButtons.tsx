@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Button, useIsShortWindow } from "~/components/shared";
 import { useIsOnline } from "~/hooks/room/useConnection";
@@ -9,12 +9,13 @@ import { useRoomState } from "~/room/roomHooks";
 
 import { LinkSheet, type PageLink } from "./LinkSheet";
 
-// Two buttons share a line, or stack where their titles need the width.
-const rowClasses = "flex-row flex-wrap gap-2.5";
-const buttonClasses = "min-w-[47%] grow";
+/** Above this system font scale, each button needs a line of its own. */
+const twoColumnMaxFontScale = 1.2;
 
 export function InviteButtons(): ReactElement {
   const isShortWindow = useIsShortWindow();
+  const { fontScale } = useWindowDimensions();
+  const buttonClasses = fontScale > twoColumnMaxFontScale ? "w-full" : "grow basis-2/5";
   const isOnline = useIsOnline();
   const copyCode = useCopyCode();
   const sendJoinLink = useSendJoinLink();
@@ -29,7 +30,7 @@ export function InviteButtons(): ReactElement {
   const pageProps = { variant: "tonal", isCompact: true, className: buttonClasses } as const;
 
   return (
-    <View className={rowClasses}>
+    <View className="flex-row flex-wrap gap-2">
       <Button title="Copy code" icon="copy-outline" onPress={copyCode} {...mainProps} />
       <Button title="Send link" icon="share-outline" onPress={sendJoinLink} {...mainProps} />
       <Button

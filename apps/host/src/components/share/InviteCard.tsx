@@ -12,7 +12,7 @@ export function InviteCard({ qrCodeRef }: { qrCodeRef: RefObject<Svg | null> }):
   const joinUrl = useRoomState(({ room }) => room.joinUrl);
   const { width, height } = useWindowDimensions();
   const isShortWindow = useIsShortWindow();
-  const qrCodeSize = Math.round(Math.min(width * 0.7, height * 0.32));
+  const qrCodeSize = Math.round(Math.min(width * 0.7, height * (isShortWindow ? 0.29 : 0.32)));
 
   return (
     <Gradient
@@ -40,7 +40,7 @@ export function InviteCard({ qrCodeRef }: { qrCodeRef: RefObject<Svg | null> }):
         aria-label={`Room code ${[...code].join(" ")}`}
         variant={isShortWindow ? "title" : "hero"}
         tone="background"
-        className="mt-3 tracking-[4px]"
+        className={`tracking-[4px] ${isShortWindow ? "mt-1.5" : "mt-3"}`}
       >
         {code}
       </Text>

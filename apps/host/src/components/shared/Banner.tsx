@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from "react";
+import { type ReactElement, useEffect, useEffectEvent } from "react";
 import { AccessibilityInfo, View } from "react-native";
 
 import { Icon, type IconName } from "./Icon";
@@ -15,9 +15,11 @@ interface BannerProps {
 export function Banner({ icon, message, variant = "warning", action }: BannerProps): ReactElement {
   const isWarning = variant === "warning";
   const tone = isWarning ? "onWarning" : "text";
+  // Announced once, so that a countdown in the message does not interrupt a screen reader.
+  const announceMessage = useEffectEvent(() => AccessibilityInfo.announceForAccessibility(message));
   useEffect(() => {
-    if (isWarning) AccessibilityInfo.announceForAccessibility(message);
-  }, [isWarning, message]);
+    if (isWarning) announceMessage();
+  }, [isWarning]);
 
   return (
     <View

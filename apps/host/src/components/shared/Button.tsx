@@ -48,7 +48,7 @@ export function Button({
   const { classes, tone } = variants[variant];
   const color = useToneColor(tone);
   const isTextOnly = variant === "text" || variant === "inverseText";
-  const heightClass = isCompact || isTextOnly ? "min-h-target" : "min-h-button";
+  const sizeClasses = isCompact || isTextOnly ? "min-h-target px-3.5" : "min-h-button px-4";
 
   return (
     <Pressable
@@ -60,7 +60,7 @@ export function Button({
         playHaptic("selection");
         onPress();
       }}
-      className={`flex-row items-center justify-center gap-2 overflow-hidden rounded-full px-4 py-1.5 active:opacity-70 ${heightClass} ${classes} ${isDisabled ? "opacity-40" : ""} ${className}`}
+      className={`flex-row items-center justify-center gap-1.5 overflow-hidden rounded-full py-1.5 active:opacity-70 ${sizeClasses} ${classes} ${isDisabled ? "opacity-40" : ""} ${className}`}
     >
       {variant === "filled" && <Gradient className="absolute inset-0" />}
       {isBusy && <ActivityIndicator aria-hidden color={color} />}

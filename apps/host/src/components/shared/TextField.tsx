@@ -70,7 +70,7 @@ export function TextField({
             onBlur?.(event);
           }}
           // No line height: iOS misaligns the text of an input that has one.
-          className="min-h-[52px] min-w-0 flex-1 text-[17px] text-text outline-none"
+          className="min-h-[52px] min-w-0 flex-1 text-[17px] text-text"
           {...inputProps}
         />
         {trailing}

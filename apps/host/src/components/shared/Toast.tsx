@@ -17,7 +17,7 @@ interface ToastContent {
 const successDurationMs = 3000;
 const errorDurationMs = 8000;
 /** Clears a tab bar, or a screen's last button. */
-const bottomOffset = 76;
+const bottomOffset = 70;
 
 function presentToast(content: ToastContent, visibilityTime: number): void {
   AccessibilityInfo.announceForAccessibility(content.message);
@@ -36,7 +36,7 @@ export function showErrorToast(message: string, onRetry?: () => void): void {
 
 function ToastCard({ emoji, message, onRetry }: ToastContent): ReactElement {
   return (
-    <View className="mx-3.5 min-h-[50px] flex-row items-center gap-3 self-stretch rounded-input bg-text px-4">
+    <View className="mx-3.5 min-h-[60px] flex-row items-center gap-3 self-stretch rounded-input bg-text px-4">
       <Emoji symbol={emoji} size={18} />
       <Text role="alert" variant="detail" tone="background" isBold className="flex-1 py-3">
         {message}
