@@ -33,7 +33,13 @@ export class Party {
   }
 
   async voteForSong(song: string, ...names: string[]): Promise<void> {
-    for (const name of names) await (await this.getGuest(name)).voteForSong(getSong(song).title);
+    for (const name of names) {
+      const guest = await this.getGuest(name);
+      // The host's last advance can still be on its way to this guest.
+      const { nowPlayingId } = this.host.getState().room;
+      await guest.waitForValue(({ roomState }) => roomState?.room.nowPlayingId === nowPlayingId);
+      await guest.voteForSong(getSong(song).title);
+    }
   }
 
   async joinInBrowser(name = "Sam", options?: BrowserContextOptions): Promise<GuestPage> {

@@ -4,8 +4,7 @@ import { NetworkSwitch } from "../../support/NetworkSwitch";
 import { openPlayingParty } from "../Party";
 import { longGuestName, longRoomName, type Walkthrough } from "./walkthrough";
 
-async function requestAndDismissToast(guest: GuestPage, title: string): Promise<void> {
-  await guest.requestSong(title);
+async function dismissToast(guest: GuestPage): Promise<void> {
   // The toast can already have timed out.
   await guest.page.getByTestId("toast").evaluateAll((toasts: HTMLElement[]) => toasts[0]?.click());
 }
@@ -14,7 +13,8 @@ export const visitVotingStates: Walkthrough = async (openParty, visitState) => {
   const party = await openPlayingParty(openParty);
   const guest = await party.joinInBrowser();
   const { page } = guest;
-  await requestAndDismissToast(guest, "Slow Wave Summer");
+  await guest.requestSong("Slow Wave Summer");
+  await dismissToast(guest);
   await party.requestSongs(["Zoë", "Big Yellow Feeling"], ["Theo", "Último Tren"]);
   await party.host.enqueueSong("Limelight");
   await party.voteForSong("Orbit Me", "Maya", "Theo", "Priya", "Zoë");
@@ -31,6 +31,7 @@ export const visitVotingStates: Walkthrough = async (openParty, visitState) => {
   await party.host.advanceTrack();
   await party.host.advanceTrack();
   await party.host.client.sendCommand("modeChange", { mode: "jukebox" });
+  await guest.queueTitles.first().filter({ hasText: "Slow Wave Summer" }).waitFor();
   await visitState("pending-mode-own-next", page.getByText("Jukebox starts after this song."));
 
   await party.host.advanceTrack();
@@ -89,8 +90,13 @@ export const visitBattleStates: Walkthrough = async (openParty, visitState) => {
   const party = await openPlayingParty(openParty, { mode: "battle", theme: "violet" });
   const guest = await party.joinInBrowser();
   const { page } = guest;
-  await requestAndDismissToast(guest, "Slow Wave Summer");
-  await party.requestSongs(["Theo", "Último Tren"], ["Theo", "Limelight"], ["Zoë", "Spin Cycle"]);
+  await guest.requestSong("Slow Wave Summer");
+  await dismissToast(guest);
+  await party.requestSongs(
+    ["Theo", "Último Tren"],
+    ["Theo", "Limelight"],
+    ["Zoë", "Parade of One"],
+  );
   await party.voteForSong("Orbit Me", "Maya", "Theo", "Zoë");
   await party.voteForSong("Kitchen Disco", "Priya");
   await guest.voteInBattle("Orbit Me");
@@ -102,7 +108,8 @@ export const visitBattleStates: Walkthrough = async (openParty, visitState) => {
   await party.host.advanceTrack();
   await party.voteForSong("Último Tren", "Theo");
   await party.host.advanceTrack();
-  await page.getByTestId("toast").filter({ hasText: "Último Tren" }).click();
+  await page.getByText("Lost its battle").waitFor();
+  await dismissToast(guest);
   await guest.getButton("Request again: Slow Wave Summer").scrollIntoViewIfNeeded();
   await visitState("battle-request-again", page.getByText("Lost its battle"));
 
@@ -147,6 +154,7 @@ export const visitSearchStates: Walkthrough = async (openParty, visitState) => {
   await guest.getButton("Request Último Tren").click();
   await visitState("search-limit", page.getByText("You have 3 songs waiting."));
   await guest.getButton("Clear search").click();
+  await dismissToast(guest);
   await visitState("search-own-requests", guest.queue);
 
   await host.advanceTrack();

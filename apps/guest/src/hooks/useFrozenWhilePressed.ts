@@ -1,4 +1,4 @@
-import { type DOMAttributes, useState } from "react";
+import { type DOMAttributes, type PointerEvent, useState } from "react";
 import { useDebouncedCallback } from "use-debounce";
 
 /** Long enough for a second tap to land on the row that the guest aimed at. */
@@ -14,16 +14,20 @@ export function useFrozenWhilePressed<Value>(value: Value): [Value, DOMAttribute
     setFrozenValue((currentValue) => currentValue ?? value);
   }
 
-  // Not pointer events: the browser cancels those as soon as a touch starts to scroll.
+  // A touch's pointer ends as soon as it starts to scroll, so only its touch events unfreeze.
+  function handlePointerEnd(event: PointerEvent): void {
+    if (event.pointerType !== "touch") unfreezeLater();
+  }
+
   return [
     frozenValue ?? value,
     {
       onTouchStart: freezeValue,
       onTouchEnd: (event) => event.touches.length === 0 && unfreezeLater(),
       onTouchCancel: () => unfreezeLater(),
-      onMouseDown: freezeValue,
-      onMouseUp: () => unfreezeLater(),
-      onMouseLeave: () => unfreezeLater(),
+      onPointerDown: freezeValue,
+      onPointerUp: handlePointerEnd,
+      onPointerLeave: handlePointerEnd,
     },
   ];
 }

@@ -1,14 +1,14 @@
 import type { ReactElement } from "react";
 
 import { Display } from "../components/display/Display";
-import { MessageScreen } from "../components/shared/MessageScreen";
+import { DisplayMessage } from "../components/display/DisplayMessage";
 import { RoomConnection } from "../components/shared/RoomConnection";
 import { useDocumentTheme } from "../hooks/useDocumentTheme";
 import { useDocumentTitle } from "../hooks/useDocumentTitle";
 import { useRoomStore } from "../hooks/useRoomClient";
 
 const invalidLinkScreen = (
-  <MessageScreen
+  <DisplayMessage
     emoji="📺"
     title="This link doesn't work"
     description="Open the big screen again from the Share tab of the host's app."
@@ -36,12 +36,12 @@ function DisplaySession(): ReactElement {
   if (closeReason === "invalidToken") return invalidLinkScreen;
   if (closeReason) {
     return (
-      <MessageScreen emoji="🌙" title="The party has ended" description="Thanks for the music." />
+      <DisplayMessage emoji="🌙" title="The party has ended" description="Thanks for the music." />
     );
   }
   if (hasSnapshot) return <Display />;
   return (
-    <MessageScreen
+    <DisplayMessage
       emoji="📺"
       title={status === "reconnecting" ? "Reconnecting…" : "Connecting…"}
       description="The party shows up here in a moment."

@@ -29,7 +29,7 @@ export function BattleCard({ battle, trackId }: { battle: Battle; trackId: strin
         isHighlighted ? highlightClass : "border-transparent",
       )}
     >
-      <ContenderSummary contender={contender} artworkClassName="h-24 xs:h-[9.25rem] desktop:h-52" />
+      <ContenderSummary contender={contender} />
       {outcome === "undecided" ? (
         <Button
           variant={isVoted ? "filled" : "quiet"}

@@ -21,10 +21,11 @@ export function BattlePanel(): ReactElement {
           <SectionHeading title="Battle for next song">
             <BattleCountdown />
           </SectionHeading>
-          <div className="relative mt-2 grid grid-cols-2 gap-3">
+          {/* The covers shrink on a short screen, so that the vote buttons show without scrolling. */}
+          <div className="relative mt-2 grid grid-cols-2 gap-3 [--cover-size:clamp(3.75rem,100vh_-_36rem,9.25rem)] desktop:[--cover-size:13rem]">
             <BattleCard battle={battle} trackId={battle.trackAId} />
             <BattleCard battle={battle} trackId={battle.trackBId} />
-            <VersusBadge className="top-[24%] text-body" />
+            <VersusBadge />
           </div>
           <BattleBar battle={battle} className="mt-2.5 text-heading" />
         </section>

@@ -4,30 +4,35 @@ import type { ReactElement } from "react";
 import type { Contender } from "../../hooks/useContender";
 import { Artwork } from "../shared/Artwork";
 
-interface ContenderSummaryProps {
-  contender: Contender;
-  artworkClassName: string;
-}
-
-/** A battling track's cover, title and requester. Its text derives from the inherited font size. */
-export function ContenderSummary(props: ContenderSummaryProps): ReactElement {
-  const { track, requesterName, streakLabel, outcome } = props.contender;
+/**
+ * A battling track's cover, title and requester, scaled by the inherited `--cover-size` and font
+ * size. A blurred copy of the cover fills the rest of a wide card.
+ */
+export function ContenderSummary({ contender }: { contender: Contender }): ReactElement {
+  const { track, requesterName, streakLabel, outcome } = contender;
   return (
     <>
       <div className="relative">
-        <Artwork
-          artworkUrl={track.artworkUrl}
-          size="large"
+        <div
           className={clsx(
-            "w-full rounded-[1em] transition duration-500",
+            "relative isolate h-[var(--cover-size)] overflow-hidden rounded-[1em] bg-background transition duration-500",
             outcome === "lost" && "opacity-30 grayscale",
-            props.artworkClassName,
           )}
-        />
+        >
+          <Artwork
+            artworkUrl={track.artworkUrl}
+            className="size-full scale-150 opacity-50 blur-xl"
+          />
+          <Artwork
+            artworkUrl={track.artworkUrl}
+            size="large"
+            className="!absolute inset-0 mx-auto w-[calc(var(--cover-size)*1.15)] max-w-full"
+          />
+        </div>
         {outcome === "won" && (
           <span
             aria-hidden
-            className="absolute inset-0 m-auto flex size-[1.8em] animate-pop items-center justify-center rounded-full bg-background/90 text-[2.4em] leading-none"
+            className="absolute inset-0 m-auto flex size-[1.6em] animate-pop items-center justify-center rounded-full bg-background/90 text-[length:calc(var(--cover-size)*0.32)] leading-none"
           >
             🏆
           </span>

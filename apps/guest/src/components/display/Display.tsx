@@ -2,9 +2,9 @@ import { formatCount, getActiveGuests } from "@aux-populi/room-client";
 import type { ReactElement } from "react";
 import { IoLockClosed, IoPeople } from "react-icons/io5";
 
-import { useRemScaling } from "../../hooks/useRemScaling";
 import { useRoomState } from "../../hooks/useRoomClient";
 import { useRoomNotices } from "../../hooks/useRoomNotices";
+import { useRootFontSize } from "../../hooks/useRootFontSize";
 import { useWakeLock } from "../../hooks/useWakeLock";
 import { Chip } from "../shared/Chip";
 import { JoinCard } from "../shared/JoinCard";
@@ -20,7 +20,8 @@ export function Display(): ReactElement {
   const battle = useRoomState((state) => state.battle);
   const guestCount = useRoomState((state) => getActiveGuests(state).length);
   const [notice] = useRoomNotices();
-  useRemScaling();
+  // The viewport is at least 80 by 45 rem, so one layout fits 720p as well as 4K.
+  useRootFontSize("min(100vw / 80, 100vh / 45)");
   useWakeLock();
 
   return (

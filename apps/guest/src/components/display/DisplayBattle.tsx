@@ -15,10 +15,10 @@ export function DisplayBattle({ battle }: { battle: Battle }): ReactElement {
         <h2 className="eyebrow text-body">Battle for next song</h2>
         <BattleCountdown />
       </div>
-      <div className="relative grid grid-cols-2 gap-6 text-[1.7rem]">
+      <div className="relative grid grid-cols-2 gap-6 text-[1.7rem] [--cover-size:11.5rem]">
         <ContenderCard battle={battle} trackId={battle.trackAId} />
         <ContenderCard battle={battle} trackId={battle.trackBId} />
-        <VersusBadge className="top-[20%]" />
+        <VersusBadge />
       </div>
       <BattleBar battle={battle} className="mt-2 text-[3rem] leading-none" />
     </section>
@@ -37,7 +37,7 @@ function ContenderCard({ battle, trackId }: { battle: Battle; trackId: string })
         contender.outcome === "lost" ? "border-transparent" : colorClass,
       )}
     >
-      <ContenderSummary contender={contender} artworkClassName="h-[11.5rem]" />
+      <ContenderSummary contender={contender} />
     </article>
   );
 }

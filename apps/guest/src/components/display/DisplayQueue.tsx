@@ -15,6 +15,7 @@ export function DisplayQueue(): ReactElement {
   const tracks = useRoomState(
     useShallow((state: RoomState) => getUpcomingTracks(state).slice(0, cardCount)),
   );
+  const isPaused = useRoomState(({ room }) => room.settings.areRequestsPaused);
   return (
     <section>
       <h2 className="eyebrow mb-2.5 text-body">Up next</h2>
@@ -27,7 +28,7 @@ export function DisplayQueue(): ReactElement {
             className="display-type flex items-center justify-center rounded-3xl border-[0.125rem] border-dashed border-text/25 px-6 text-center text-heading text-muted"
             style={{ gridColumn: `span ${cardCount - tracks.length}` }}
           >
-            Your song here. Scan the code!
+            {isPaused ? "Requests are paused" : "Your song here. Scan the code!"}
           </li>
         )}
       </ol>

@@ -15,7 +15,7 @@ const steps = [
 /** A sheet of 40 by 54 em. At 4.8 mm per em it fits inside the margins of both A4 and Letter. */
 export function Poster({ code, roomName }: { code: string; roomName: string }): ReactElement {
   return (
-    <article className="flex h-[54em] w-[40em] shrink-0 flex-col items-center justify-between rounded-[1.5em] bg-qr-light p-[2.2em] text-center text-[length:min((100vw_-_2.5rem)/40,1rem)] leading-tight text-background [-webkit-print-color-adjust:exact] [print-color-adjust:exact] print:text-[4.8mm]">
+    <article className="flex h-[54em] w-[40em] shrink-0 flex-col items-center justify-between rounded-[1.5em] bg-qr-light p-[2.2em] text-center text-[length:min((100vw_-_2.5rem)/40,max((100vh_-_7.5rem)/54,0.6rem))] leading-tight text-background [-webkit-print-color-adjust:exact] [print-color-adjust:exact] print:text-[4.8mm]">
       <p className="display-type flex items-center gap-[0.45em] text-[1.5em]">
         <Logo className="size-[1.6em]" />
         Aux Populi

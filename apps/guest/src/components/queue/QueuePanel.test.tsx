@@ -92,6 +92,15 @@ describe("order", () => {
     expect(getTitles("Queue")).toEqual(["Title b", "Title a"]);
   });
 
+  it("is not frozen by the mousedown that a long press emulates without a mouseup", async () => {
+    const { commitEvents } = await renderRoom({ tracks });
+    fireEvent.mouseDown(getVoteButton("a"));
+
+    commitEvents(buildVoteEvent(trackB, "maya", 1));
+
+    expect(getTitles("Queue")).toEqual(["Title b", "Title a"]);
+  });
+
   it("keeps a removed row under a finger, with its vote disabled", async () => {
     const { commitEvents } = await renderRoom({ tracks });
     fireEvent.touchStart(getVoteButton("b"));

@@ -8,7 +8,7 @@ import { MessageScreen, type MessageScreenProps } from "../shared/MessageScreen"
 const endedMessage: MessageScreenProps = {
   emoji: "🌙",
   title: "The party has ended",
-  description: "Thanks for the music. The queue, the votes and your name are erased.",
+  description: "Thanks for the music. The queue, the votes and the crew list are erased.",
 };
 
 const messages: Partial<Record<CloseReason, MessageScreenProps>> = {
@@ -24,7 +24,7 @@ const messages: Partial<Record<CloseReason, MessageScreenProps>> = {
   },
   expired: {
     ...endedMessage,
-    description: "Rooms close after 24 hours. The queue, the votes and your name are erased.",
+    description: "Rooms close after 24 hours. The queue, the votes and the crew list are erased.",
   },
 };
 

@@ -27,10 +27,10 @@ export function NowPlaying(): ReactElement {
           data-testid="title"
           dir="auto"
           className={clsx(
-            "display-type line-clamp-2 break-words text-left desktop:my-1",
+            "display-type line-clamp-2 break-words py-0.5 text-left !leading-[1.08] desktop:my-1",
             title.length > maxShortTitleLength
-              ? "text-action leading-[1.15] desktop:text-heading"
-              : "text-action xs:text-heading desktop:text-title",
+              ? "text-action desktop:text-heading"
+              : "text-action xs:text-[1.45rem] desktop:text-title",
           )}
         >
           {title}
@@ -38,7 +38,7 @@ export function NowPlaying(): ReactElement {
         <p className="flex text-caption desktop:text-body">
           {track ? <Byline artist={track.artist} detail={detail} /> : detail}
         </p>
-        {track && <PlaybackProgress track={track} className="mt-1 text-caption desktop:mt-3" />}
+        {track && <PlaybackProgress track={track} className="text-caption desktop:mt-3" />}
       </div>
     </section>
   );

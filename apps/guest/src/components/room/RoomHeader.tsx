@@ -20,7 +20,10 @@ export function RoomHeader(): ReactElement {
       </h1>
       <Chip>
         <IoPeople role="img" aria-label="Guests" className="size-4" />
-        {guestCount} · {room.code}
+        <span>
+          {guestCount}
+          <span className="hidden xs:inline"> · {room.code}</span>
+        </span>
         {room.settings.isLocked && <IoLockClosed role="img" aria-label="Locked" />}
       </Chip>
     </div>

@@ -11,7 +11,7 @@ export function OwnRequests(): ReactElement {
       selectTracks={getOwnTracks}
       emptyState={
         <EmptyState
-          emoji="🎶"
+          emoji="🎤"
           title="What's your song?"
           description="Search the host's library by title or artist."
         />

@@ -18,7 +18,9 @@ export function BrandedScreen({ children, footnote }: BrandedScreenProps): React
       <main className="flex flex-1 flex-col justify-center py-5 xs:pb-[12vh] desktop:pb-16">
         {children}
       </main>
-      {footnote && <footer className="text-center text-caption text-muted">{footnote}</footer>}
+      {footnote && (
+        <footer className="text-balance text-center text-caption text-muted">{footnote}</footer>
+      )}
     </div>
   );
 }

@@ -9,7 +9,7 @@ interface EmptyStateProps {
 
 export function EmptyState({ emoji, title, description, children }: EmptyStateProps): ReactElement {
   return (
-    <div className="mx-auto flex max-w-xs flex-col items-center gap-2 py-3 text-center xs:py-12">
+    <div className="mx-auto flex max-w-xs flex-col items-center gap-2 text-balance py-3 text-center xs:py-12">
       <span aria-hidden className="text-hero xs:mb-2 xs:text-[4rem] xs:leading-none">
         {emoji}
       </span>

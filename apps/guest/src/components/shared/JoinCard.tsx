@@ -28,7 +28,7 @@ export function JoinCard({ code, joinUrl, className }: JoinCardProps): ReactElem
         aria-label={`QR code to join room ${code}`}
         className="size-[15.5em] rounded-[1.1em]"
       />
-      <p className="mt-[0.25em] font-display text-[2.9em] font-extrabold leading-[1.15] tracking-wider">
+      <p className="mt-[0.25em] font-display text-[2.6em] font-extrabold leading-[1.25] tracking-wide">
         {code}
       </p>
       <p className="break-words text-[1.2em] font-bold leading-tight">{new URL(joinUrl).host}</p>

@@ -9,7 +9,7 @@ interface SectionHeadingProps {
 export function SectionHeading({ title, children }: SectionHeadingProps): ReactElement {
   return (
     <div className="mb-1 flex min-h-8 items-center justify-between gap-2">
-      <h2 className="eyebrow">{title}</h2>
+      <h2 className="eyebrow tracking-normal xs:tracking-widest">{title}</h2>
       {children}
     </div>
   );

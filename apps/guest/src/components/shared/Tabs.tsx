@@ -28,7 +28,11 @@ export function Tabs({ label, tabs }: TabsProps): ReactElement {
 
   return (
     <>
-      <div role="tablist" aria-label={label} className="mb-2 flex rounded-full bg-surface p-1">
+      <div
+        role="tablist"
+        aria-label={label}
+        className="relative mb-2 flex rounded-full bg-surface p-1"
+      >
         {tabs.map(({ title }, index) => (
           <button
             key={index}
