@@ -24,12 +24,18 @@ func (r *activeRoom) receiveCommit(commit *Commit) {
 	}
 }
 
-// mergeRemoteCommit makes the next batch reload the room.
+// mergeRemoteCommit applies and forwards every commit that now follows without a gap.
 func (r *activeRoom) mergeRemoteCommit(commit *Commit) {
 	if r.state == nil || commit.Version <= r.version {
 		return
 	}
 	r.earlyCommits[commit.Version] = commit
+	for next := r.earlyCommits[r.version+1]; next != nil; next = r.earlyCommits[r.version+1] {
+		delete(r.earlyCommits, next.Version)
+		r.state.MergeWrites(next.Writes)
+		r.broadcastCommit(next)
+		r.closeUnauthorizedSessions()
+	}
 }
 
 // synchronize brings the cache and the sessions to the locked version.
