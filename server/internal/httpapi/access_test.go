@@ -108,10 +108,11 @@ func TestAccessTableCoversEveryOperation(t *testing.T) {
 }
 
 func TestEachOperationAdmitsOnlyItsRoles(t *testing.T) {
-	for operationID, operation := range accessCases {
-		for roleName, role := range accessRoles {
-			t.Run(operationID+"/"+roleName, func(t *testing.T) {
-				s := startServer(t)
+	for roleName, role := range accessRoles {
+		s := startServer(t)
+		for operationID, operation := range accessCases {
+			t.Run(roleName+"/"+operationID, func(t *testing.T) {
+				s.t = t
 				p := s.startParty()
 
 				actual := operation.send(s, p, role.getToken(s, p))

@@ -53,7 +53,7 @@ func (h *handlers) UploadArtwork(ctx context.Context, request protocol.UploadArt
 		return nil, err
 	}
 	// A room that ended during the upload was erased before the file existed.
-	if err := h.Hub.CheckRoomOpen(ctx, key.RoomID); hasErrorCode(err, protocol.ErrorCodeRoomNotFound) {
+	if err := h.Hub.CheckRoomOpen(ctx, key.RoomID); isRoomNotFound(err) {
 		return nil, errors.Join(err, h.Artwork.DeleteRoom(key.RoomID))
 	}
 	h.Hub.NotifyArtworkStored(key.RoomID, key.ArtworkID, key.Size)

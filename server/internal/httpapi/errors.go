@@ -52,6 +52,6 @@ func abortWithInvalidRequest(c *gin.Context, _ error) {
 	abortWithError(c, wire.NewError(protocol.ErrorCodeInvalidRequest, "request body or parameter cannot be decoded"))
 }
 
-func hasErrorCode(err error, code protocol.ErrorCode) bool {
-	return err != nil && wire.GetErrorBody(err).Code == code
+func isRoomNotFound(err error) bool {
+	return err != nil && wire.GetErrorBody(err).Code == protocol.ErrorCodeRoomNotFound
 }

@@ -8,7 +8,6 @@ import (
 	"github.com/gin-gonic/gin"
 	"github.com/jonboulle/clockwork"
 
-	"auxpopuli/server/internal/protocol"
 	"auxpopuli/server/internal/ratelimit"
 	"auxpopuli/server/internal/room"
 )
@@ -67,7 +66,7 @@ func (l limits) recordRoomLookup(address, typedCode string, err error) {
 	if err == nil {
 		l.roomCodes.RecordSuccess(address, normalizeRoomCode(typedCode))
 	}
-	if hasErrorCode(err, protocol.ErrorCodeRoomNotFound) {
+	if isRoomNotFound(err) {
 		l.roomCodes.RecordFailure(address, normalizeRoomCode(typedCode))
 	}
 }

@@ -50,7 +50,7 @@ func Start(options Options) (*Runner, error) {
 	runner := &Runner{options: options}
 	if options.Redis != nil {
 		runner.client = asynq.NewClientFromRedisClient(options.Redis)
-		runner.server = asynq.NewServerFromRedisClient(options.Redis, asynq.Config{
+		runner.server = asynq.NewServerFromRedisClient(createWorkerClient(options.Redis), asynq.Config{
 			Concurrency: 1,
 			Logger:      asynqLogger{logger: options.Logger},
 			LogLevel:    asynq.WarnLevel,

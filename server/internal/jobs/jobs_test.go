@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"log/slog"
+	"sync/atomic"
 	"testing"
 	"time"
 
@@ -25,9 +26,9 @@ type fixture struct {
 }
 
 // startRunner returns after the first scan. Every deletion fails, which must not stop the runner.
-func startRunner(t *testing.T, redisServer *testredis.Server) fixture {
+func startRunner(t *testing.T, redisOptions *redis.Options) fixture {
 	t.Helper()
-	client := redis.NewClient(&redis.Options{Network: "unix", Addr: redisServer.SocketPath, MaxRetries: -1, DialerRetries: 1})
+	client := redis.NewClient(redisOptions)
 	f := fixture{clock: clockwork.NewFakeClock(), deletions: make(chan struct{}, 10)}
 	var err error
 	f.Runner, err = jobs.Start(jobs.Options{
@@ -59,7 +60,7 @@ func (f fixture) requireDeletion(t *testing.T) {
 
 func TestExpiryTaskDeletesWithNoScan(t *testing.T) {
 	t.Parallel()
-	f := startRunner(t, testredis.Start(t))
+	f := startRunner(t, &redis.Options{Network: "unix", Addr: testredis.Start(t).SocketPath})
 
 	f.ScheduleExpiry(time.Now().Add(-time.Minute))
 
@@ -70,10 +71,35 @@ func TestScanDeletesWhileRedisIsDown(t *testing.T) {
 	t.Parallel()
 	redisServer := testredis.Start(t)
 	require.NoError(t, redisServer.Stop())
-	f := startRunner(t, redisServer)
+	f := startRunner(t, &redis.Options{Network: "unix", Addr: redisServer.SocketPath, MaxRetries: -1, DialerRetries: 1})
 	f.ScheduleExpiry(time.Now())
 
 	f.clock.Advance(jobs.ScanInterval)
 
 	f.requireDeletion(t)
+}
+
+// blockingLimiter holds every Redis command, whatever its context, until the channel is closed.
+type blockingLimiter chan struct{}
+
+func (l blockingLimiter) Allow() error {
+	<-l
+	return nil
+}
+
+func (blockingLimiter) ReportResult(error) {}
+
+func TestScheduleExpiryReturnsBeforeRedisResponds(t *testing.T) {
+	t.Parallel()
+	limiter := make(blockingLimiter)
+	f := startRunner(t, &redis.Options{Network: "unix", Addr: testredis.Start(t).SocketPath, Limiter: limiter})
+	defer close(limiter)
+	var hasReturned atomic.Bool
+
+	go func() {
+		f.ScheduleExpiry(time.Now())
+		hasReturned.Store(true)
+	}()
+
+	require.Eventually(t, hasReturned.Load, waitTimeout, time.Millisecond)
 }
