@@ -1,14 +1,14 @@
 import { randomUUID } from "node:crypto";
 
+import { generatedSongDurationSeconds } from "../../../../../../e2e/subsonic/generateLibrary";
+import { LibraryProxy } from "../../../../../../e2e/subsonic/LibraryProxy";
+import { supysonicAccount, SupysonicServer } from "../../../../../../e2e/subsonic/SupysonicServer";
 import { DecodingAudioOutput } from "../../../../dev/music/testing/DecodingAudioOutput";
 import {
   describeMusicServiceContract,
   findSong,
 } from "../../../../dev/music/testing/describeMusicServiceContract";
-import { generatedSongDurationSeconds } from "../../../../dev/music/testing/generateLibrary";
-import { LibraryProxy } from "../../../../dev/music/testing/LibraryProxy";
 import { PlaybackRecorder } from "../../../../dev/music/testing/PlaybackRecorder";
-import { supysonicAccount, SupysonicServer } from "../../../../dev/music/testing/SupysonicServer";
 import { TemporarySongFiles } from "../../../../dev/music/testing/TemporarySongFiles";
 import { MemorySecureStorage } from "../../../../dev/testing/MemorySecureStorage";
 import { SubsonicMusicService } from "./SubsonicMusicService";
