@@ -123,7 +123,7 @@ func (h *Hub) listHostSessions(hostID string) []*session {
 	})
 }
 
-// logFailure logs an error that no caller receives, unless Shutdown caused it.
+// logFailure logs an error whose text reaches no caller, unless Shutdown caused it.
 func (h *Hub) logFailure(operation string, err error) {
 	if !errors.Is(err, context.Canceled) {
 		h.logger.Error("room operation failed", "operation", operation, "error", err)

@@ -22,24 +22,27 @@ func (s *session) startSearch(command wire.Command, term string) error {
 	if !s.limits.searches.AllowN(hub.clock.Now(), 1) {
 		return errRateLimited
 	}
+	ctx := context.Background()
+	sharedSearch := s.room.relay.searches.DoChan(strings.ToLower(term), func() (any, error) {
+		return s.room.findMatches(ctx, term)
+	})
 	hub.goroutines.Go(func() {
-		response, err := s.room.searchSongs(context.Background(), term)
+		result := <-sharedSearch
+		if result.Err != nil {
+			s.acknowledge(command, result.Err)
+			return
+		}
+		matches, _ := result.Val.(songMatches)
+		response, err := s.room.buildSearchResponse(ctx, matches)
 		s.sendAck(command, response, err)
 	})
 	return nil
 }
 
-func (r *activeRoom) searchSongs(ctx context.Context, term string) (*protocol.SearchResponse, error) {
-	shared, err, _ := r.relay.searches.Do(strings.ToLower(term), func() (any, error) {
-		return r.findMatches(ctx, term)
-	})
-	if err != nil {
-		return nil, err
-	}
-	matches, _ := shared.(songMatches)
-
+// buildSearchResponse marks each song that a guest could not request now.
+func (r *activeRoom) buildSearchResponse(ctx context.Context, matches songMatches) (*protocol.SearchResponse, error) {
 	response := protocol.SearchResponse{Results: []protocol.SearchResult{}, IsLimited: matches.isLimited}
-	err = r.execute(ctx, task{}, func(room.Result) error {
+	err := r.execute(ctx, task{}, func(room.Result) error {
 		now := r.hub.getNow()
 		for _, song := range matches.songs {
 			result := wire.ConvertSearchResult(r.ID, song, r.state.GetSongRejection(song, now))
@@ -64,7 +67,11 @@ func (r *activeRoom) findMatches(ctx context.Context, term string) (songMatches,
 	}
 	if !isHostOnline {
 		knownSongs, err := r.hub.store.ListSongs(ctx, r.ID)
-		return songMatches{songs: room.MatchSongs(knownSongs, term), isLimited: true}, err
+		if err != nil {
+			r.hub.logFailure("search known songs", err)
+			return songMatches{}, err
+		}
+		return songMatches{songs: room.MatchSongs(knownSongs, term), isLimited: true}, nil
 	}
 
 	searchID := generateID()
@@ -108,6 +115,7 @@ func (r *activeRoom) saveSongs(ctx context.Context, reportedSongs []room.Song) (
 		}
 	}
 	if err := r.hub.store.SaveSongs(ctx, r.ID, songs); err != nil {
+		r.hub.logFailure("save reported songs", err)
 		return nil, translateStoreError(err)
 	}
 	return songs, nil

@@ -102,6 +102,7 @@ func (s *session) dispatchCommand(command wire.Command) error {
 		// An unknown song stays the zero value, so that the rules choose the rejection.
 		song, err := hub.store.FindSong(ctx, s.room.ID, payload.CatalogID)
 		if err != nil && !errors.Is(err, ErrSongNotFound) {
+			hub.logFailure("find requested song", err)
 			return err
 		}
 		return s.queueCommand(command, room.Request{CommandID: command.ID, Song: song})

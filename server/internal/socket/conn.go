@@ -10,7 +10,8 @@ import (
 )
 
 const (
-	maxQueuedMessages = 1024
+	// maxQueuedMessages exceeds the acknowledgments that one burst of commands can cause.
+	maxQueuedMessages = 2048
 	maxQueuedBytes    = 4 << 20
 	writeTimeout      = 20 * time.Second
 	// closeTimeout bounds the time from Close to the end of the connection.

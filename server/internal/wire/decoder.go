@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"strings"
+	"sync"
 
 	"github.com/getkin/kin-openapi/openapi3"
 
@@ -15,6 +16,9 @@ import (
 // maxNestingDepth is twice that of the deepest command.
 const maxNestingDepth = 8
 
+// loadContract parses the embedded OpenAPI document once per process.
+var loadContract = sync.OnceValues(protocol.GetSpec)
+
 // Decoder validates messages against the contract. It is safe for concurrent use.
 type Decoder struct {
 	idSchema       *openapi3.Schema
@@ -23,7 +27,7 @@ type Decoder struct {
 
 // NewDecoder loads the embedded contract, and fails if it has a command that this package lacks.
 func NewDecoder() (*Decoder, error) {
-	contract, err := protocol.GetSpec()
+	contract, err := loadContract()
 	if err != nil {
 		return nil, fmt.Errorf("load contract: %w", err)
 	}
