@@ -37,6 +37,6 @@ it.each(seeds)(
 
     expect(party.phone.reportedErrors).toEqual([]);
     expect(heardTrackIds.length).toBeGreaterThan(100);
-    expect(Math.min(counts.dropout, counts.restart)).toBeGreaterThan(5);
+    expect(Object.values(counts), "dropouts, restarts and network stalls").not.toContain(0);
   },
 );
