@@ -62,6 +62,11 @@ export class HostApp {
     await this.waitForHome();
   }
 
+  /** Waits until the toast with `message` has finished sliding in. */
+  async waitForToast(message: string): Promise<void> {
+    await this.getText(message).hover({ trial: true });
+  }
+
   async waitForHome(): Promise<void> {
     await expect(this.getButton("Start Room")).toBeVisible();
   }

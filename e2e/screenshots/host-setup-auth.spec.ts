@@ -19,14 +19,14 @@ test("welcome and sign in", async ({ openHostPage }) => {
   await app.fillField("Email", "maya@example.com");
   await app.fillField("Password", "not-the-password");
   await app.pressButton("Sign in");
-  await expect(app.getText("That email and password don't match.")).toBeVisible();
+  await app.waitForToast("That email and password don't match.");
   await captureScreenshots(page, "host-sign-in-refused");
 
   await page.route("**/auth/login", () => undefined);
   await app.pressButton("Retry");
   await expect(app.getButton("Sign in")).toBeDisabled();
   await captureScreenshots(page, "host-sign-in-busy");
-  await expect(app.getText("The server took too long to answer.")).toBeVisible();
+  await app.waitForToast("The server took too long to answer.");
   await captureScreenshots(page, "host-sign-in-timeout");
 });
 

@@ -48,7 +48,7 @@ test("Home with a room", async ({ app, joinSocketGuest, server }) => {
   await app.pressButton("Close");
 
   await server.advanceClock(24 * 3_600_000);
-  await expect(app.getText("Your room closed after 24 hours.")).toBeVisible();
+  await app.waitForToast("Your room closed after 24 hours.");
   await captureScreenshots(page, "host-home-expired");
 });
 

@@ -49,7 +49,7 @@ test("Party Pass restored and active", async ({ openHostPage }) => {
 
   await app.pressButton(/Upgrade/);
   await app.pressButton("Restore");
-  await expect(app.getText("Your Party Pass is restored.")).toBeVisible();
+  await app.waitForToast("Your Party Pass is restored.");
   await app.waitForHome();
   await captureScreenshots(page, "host-party-pass-restored");
 

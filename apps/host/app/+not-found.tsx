@@ -14,11 +14,7 @@ export default function NotFoundScreen(): ReactElement {
       header={<Wordmark />}
       footer={<Button title="Back to the start" onPress={() => router.dismissTo(entryRoute)} />}
     >
-      <EmptyState
-        emoji="🪩"
-        title="Wrong door."
-        message="That link doesn't lead anywhere in Aux Populi."
-      />
+      <EmptyState emoji="🪩" title="Wrong door." message="That link doesn't lead anywhere." />
     </Screen>
   );
 }

@@ -18,7 +18,7 @@ export default function WelcomeScreen(): ReactElement {
     <Screen
       hasTint
       header={<Wordmark />}
-      contentClassName={isShortWindow ? "gap-2" : "gap-3 pb-10"}
+      contentClassName={isShortWindow ? "gap-2" : "gap-3"}
       footer={
         <>
           <Button title="Sign in" onPress={() => router.navigate("/sign-in")} />
@@ -34,7 +34,11 @@ export default function WelcomeScreen(): ReactElement {
       <Text role="heading" variant={isShortWindow ? "title" : "hero"}>
         Let the room{"\n"}pick the music.
       </Text>
-      <Text tone="muted" variant={isShortWindow ? "detail" : "body"}>
+      <Text
+        tone="muted"
+        variant={isShortWindow ? "detail" : "body"}
+        className={isShortWindow ? "" : "mb-6"}
+      >
         Guests scan, request and vote from any browser. You keep the skip button.
       </Text>
     </Screen>

@@ -9,6 +9,7 @@ import {
   type UseFormReturn,
 } from "react-hook-form";
 import { Keyboard } from "react-native";
+import Toast from "react-native-toast-message";
 import type { ZodType } from "zod";
 
 import { getCodeMessage, showFailureToast } from "~/api/failureMessages";
@@ -48,6 +49,8 @@ export function useApiForm<Values extends FieldValues>({
     if (mutation.isPending) return;
     void form.handleSubmit((values) => {
       Keyboard.dismiss();
+      // The Retry of an earlier failure must not outlive this attempt.
+      Toast.hide();
       mutation.mutate(values, { onError: showFailure });
     })();
   }

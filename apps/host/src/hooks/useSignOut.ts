@@ -1,17 +1,14 @@
-import { useServices } from "~/providers/ServicesProvider";
 import { useSession } from "~/providers/SessionProvider";
 
 import { useRetryableMutation, type RetryableMutation } from "./useRetryableMutation";
-import { useSetMusicLinkStatus } from "./useSetMusicLinkStatus";
+import { useForgetLibrary } from "./useUnlinkMusic";
 
 /** Also forgets the library login, so that the next host on this device cannot use it. */
 export function useSignOut(): RetryableMutation {
-  const { music } = useServices();
   const endSession = useSession((state) => state.endSession);
-  const setMusicLinkStatus = useSetMusicLinkStatus();
+  const forgetLibrary = useForgetLibrary();
   return useRetryableMutation(async () => {
-    await music.unlinkLibrary();
     await endSession("signedOut");
-    setMusicLinkStatus("required");
+    await forgetLibrary();
   });
 }

@@ -14,7 +14,7 @@ export function DeleteAccountRow(): ReactElement {
     <ConfirmedActionRow
       emoji="🗑️"
       title="Delete account"
-      subtitle="Erases your account and all its data"
+      subtitle="Erases all your data"
       confirmation={{
         title: "Delete your account?",
         message: hasPass ? `${erasureWarning} ${subscriptionWarning}` : erasureWarning,

@@ -11,7 +11,7 @@ export function SignOutRow(): ReactElement {
     <ConfirmedActionRow
       emoji="👋"
       title="Sign out"
-      subtitle="Also unlinks your music on this phone"
+      subtitle="Also unlinks your music"
       confirmation={{
         title: "Sign out?",
         message: isRoomOpen

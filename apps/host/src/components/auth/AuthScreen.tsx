@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
-import { Header, Screen, Text, useIsShortWindow } from "~/components/shared";
+import { Header, Logo, Screen, Text, useIsShortWindow } from "~/components/shared";
 
 interface AuthScreenProps {
   title: string;
@@ -18,15 +18,16 @@ export function AuthScreen(props: AuthScreenProps): ReactElement {
   const isShortWindow = useIsShortWindow();
   return (
     <Screen
-      hasTint
-      header={<Header onBack={onBack} />}
+      header={<Header onBack={onBack} trailing={<Logo />} />}
       contentClassName={isShortWindow ? "gap-4" : "gap-7 pt-4"}
     >
       <View className="gap-2">
         <Text role="heading" variant={isShortWindow ? "heading" : "hero"}>
           {title}
         </Text>
-        <Text variant={isShortWindow ? "detail" : "body"}>{message}</Text>
+        <Text tone="muted" variant={isShortWindow ? "detail" : "body"}>
+          {message}
+        </Text>
       </View>
       <View className={isShortWindow ? "gap-3" : "gap-5"}>{children}</View>
       <View className="gap-1.5">{actions}</View>

@@ -97,6 +97,17 @@ describe("Sign in", () => {
     await app.waitForRoute("/");
   });
 
+  it("dismisses the failure toast when the form is sent again", async () => {
+    const app = await renderSignedOut("/sign-in");
+    app.api.rejectRoute("POST /auth/login", "invalid_credentials");
+    await submitLogin();
+
+    app.api.resetHandlers();
+    await submitLogin();
+
+    expect(screen.queryByText("That email and password don't match.")).toBeNull();
+  });
+
   it("reveals the password on request", async () => {
     await renderSignedOut("/sign-in");
     expect(screen.getByLabelText("Password")).toHaveProp("secureTextEntry", true);

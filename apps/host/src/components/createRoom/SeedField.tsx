@@ -46,7 +46,7 @@ export function SeedField({ seed, onChange }: SeedFieldProps): ReactElement {
         <CardRow
           emoji="🎵"
           title="Choose a first song"
-          subtitle="It plays as soon as the room opens."
+          subtitle="It plays when the room opens."
           onPress={() => setIsSearching(true)}
         />
       )}

@@ -1,5 +1,5 @@
-import { differenceInMinutes } from "date-fns";
-import { minutesInHour } from "date-fns/constants";
+import { formatMinutes } from "@aux-populi/room-client";
+import { differenceInMilliseconds } from "date-fns";
 import { useEffect, useState, type ReactElement } from "react";
 import { View } from "react-native";
 
@@ -16,15 +16,13 @@ export function ExpiryCountdown({ expiresAt }: { expiresAt: string }): ReactElem
     return () => clearInterval(timer);
   }, []);
 
-  const totalMinutes = Math.max(differenceInMinutes(expiresAt, nowMs + clockOffsetMs), 1);
-  const hours = Math.floor(totalMinutes / minutesInHour);
-  const minutes = totalMinutes % minutesInHour;
+  const remainingMs = differenceInMilliseconds(expiresAt, nowMs + clockOffsetMs);
 
   return (
     <View className="flex-row items-center gap-1.5">
       <Icon name="time-outline" size={18} tone="background" />
       <Text variant="detail" tone="background" isBold>
-        Ends in {hours > 0 ? `${hours}h ${minutes}m` : `${minutes}m`}
+        Ends in {formatMinutes(remainingMs)}
       </Text>
     </View>
   );

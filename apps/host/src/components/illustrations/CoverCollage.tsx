@@ -9,7 +9,7 @@ import { CoverTile, getPlacementStyle } from "./CoverTile";
 
 /** The coordinates below are on a canvas of this size, which is scaled to the free height. */
 const canvas = { width: 390, height: 330 };
-const maxScale = 1.15;
+const maxScale = 1.05;
 
 const covers = [
   { Cover: RingsCover, left: -28, top: 46, size: 156, degrees: -14 },
