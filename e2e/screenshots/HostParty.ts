@@ -1,11 +1,8 @@
 import { createApiClient, getResponseData, type EnqueueKind, type Song } from "@aux-populi/api";
-import type { Page } from "@playwright/test";
 
-import { HostApp, type HostLogin, type RoomOptions } from "../pages/HostApp";
-import { HostDashboard } from "../pages/HostDashboard";
+import type { HostDashboard } from "../pages/HostDashboard";
 import { captureScreenshots } from "../support/captureScreenshots";
-import { test as baseTest } from "../support/fixtures";
-import { NetworkSwitch } from "../support/NetworkSwitch";
+import { test as baseTest, type HostedRoom, type HostedRoomOptions } from "../support/HostedRoom";
 import type { SocketGuest } from "../support/SocketGuest";
 import { SocketMember } from "../support/SocketMember";
 
@@ -24,19 +21,16 @@ export class HostParty {
   private readonly guests = new Map<string, SocketGuest>();
 
   constructor(
-    readonly page: Page,
-    readonly code: string,
-    readonly login: HostLogin,
-    readonly network: NetworkSwitch,
+    readonly room: HostedRoom,
     readonly secondDevice: SocketMember,
     private readonly joinSocketGuest: (code: string, name: string) => Promise<SocketGuest>,
   ) {
-    this.dashboard = new HostDashboard(page);
+    this.dashboard = room.dashboard;
   }
 
   /** Joins the guest on first use. */
   async getGuest(name: string): Promise<SocketGuest> {
-    const guest = this.guests.get(name) ?? (await this.joinSocketGuest(this.code, name));
+    const guest = this.guests.get(name) ?? (await this.joinSocketGuest(this.room.code, name));
     this.guests.set(name, guest);
     return guest;
   }
@@ -48,7 +42,7 @@ export class HostParty {
       await (await this.getGuest(name)).requestSong(title);
     }
     await this.dashboard.waitForNowPlaying("Midnight Postcard");
-    await this.callMusic("seekTo", 88_000);
+    await this.room.music.callControl("seekTo", 88_000);
   }
 
   async voteInQueue(): Promise<void> {
@@ -65,52 +59,29 @@ export class HostParty {
     for (const song of songs) await this.secondDevice.client.sendCommand("enqueue", { song, kind });
   }
 
-  /** Calls a control of the preview's fake music service. */
-  async callMusic(method: MusicControl, argument?: string | number | boolean): Promise<void> {
-    await this.page.evaluate(`auxPopuliDev.music.${method}(${JSON.stringify(argument) ?? ""})`);
-  }
-
   async capture(name: string): Promise<void> {
-    await captureScreenshots(this.page, `host-${name}`);
+    await captureScreenshots(this.dashboard.page, `host-${name}`);
   }
 }
 
-type MusicControl =
-  | "seekTo"
-  | "finishSong"
-  | "failNextFavorite"
-  | "failNextSearch"
-  | "markUnplayable"
-  | "markNeverStarting"
-  | "setNetworkAvailable";
-
-interface PartyOptions extends RoomOptions {
-  hasPass?: boolean;
-}
-
-export const test = baseTest.extend<{ startParty: (options?: PartyOptions) => Promise<HostParty> }>(
-  {
-    startParty: async ({ openHostPage, joinSocketGuest, server }, use) => {
-      let secondDevice: SocketMember | undefined;
-      await use(async ({ hasPass, ...roomOptions } = {}) => {
-        const page = await openHostPage();
-        const network = await NetworkSwitch.attachToPage(page);
-        await page.reload();
-        const app = new HostApp(page);
-        const login = await app.setUpHost();
-        if (hasPass) await app.buyPass();
-        const code = await app.createRoom(roomOptions);
-
-        // The first socket of a host claims playback, and that must be the app's.
-        await baseTest.expect(app.getButton("Big screen")).toBeEnabled();
-        const { token } = await getResponseData(
-          createApiClient({ baseUrl: server.url }).POST("/auth/login", { body: login }),
-        );
-        secondDevice = new SocketMember({ serverUrl: server.url, code, token, deviceId: "second" });
-        await secondDevice.waitUntilOnline();
-        return new HostParty(page, code, login, network, secondDevice, joinSocketGuest);
+export const test = baseTest.extend<{
+  startParty: (options?: HostedRoomOptions) => Promise<HostParty>;
+}>({
+  startParty: async ({ hostRoom, joinSocketGuest, server }, use) => {
+    let secondDevice: SocketMember | undefined;
+    await use(async (options) => {
+      const room = await hostRoom(options);
+      const { token } = await getResponseData(
+        createApiClient({ baseUrl: server.url }).POST("/auth/login", { body: room.login }),
+      );
+      secondDevice = new SocketMember({
+        serverUrl: server.url,
+        code: room.code,
+        token,
+        deviceId: "second",
       });
-      secondDevice?.disconnect();
-    },
+      return new HostParty(room, await secondDevice.waitUntilOnline(), joinSocketGuest);
+    });
+    secondDevice?.disconnect();
   },
-);
+});

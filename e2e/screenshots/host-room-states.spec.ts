@@ -27,10 +27,10 @@ test("an empty room", async ({ startParty }) => {
   await dashboard.goBack();
 
   await dashboard.searchSongs("xylophone polka");
-  await expect(party.page.getByText("No songs found.")).toBeVisible();
+  await expect(dashboard.page.getByText("No songs found.")).toBeVisible();
   await party.capture("search-no-results");
   await dashboard.goBack();
-  await party.callMusic("failNextSearch");
+  await party.room.music.callControl("failNextSearch");
   await dashboard.searchSongs("disco");
   await expect(dashboard.getButton("Retry")).toBeVisible();
   await party.capture("search-error");
@@ -43,7 +43,7 @@ test("a room before its first snapshot", async ({ startParty, openHostPage }) =>
   await page.reload();
   const app = new HostApp(page);
   const dashboard = new HostDashboard(page);
-  await app.signIn(party.login);
+  await app.signIn(party.room.login);
   await app.linkMusic();
   await app.pressButton(/Rooftop Friday/);
 
@@ -56,16 +56,16 @@ test("a room before its first snapshot", async ({ startParty, openHostPage }) =>
 test("unplayable songs and a failing fallback", async ({ startParty }) => {
   const party = await startParty();
   const { dashboard } = party;
-  await party.callMusic("setNetworkAvailable", false);
+  await party.room.music.callControl("setNetworkAvailable", false);
   await dashboard.setSwitch("Keep the music going", true);
   await dashboard.openTab("Now Playing");
   await expect(dashboard.getAlert("can't load its songs")).toBeVisible();
   await party.capture("now-playing-fallback-problem");
   await dashboard.setSwitch("Keep the music going", false);
-  await party.callMusic("setNetworkAvailable", true);
+  await party.room.music.callControl("setNetworkAvailable", true);
 
   for (const catalogId of ["orbit-me", "kitchen-disco", "slow-wave-summer"]) {
-    await party.callMusic("markUnplayable", catalogId);
+    await party.room.music.callControl("markUnplayable", catalogId);
   }
   await party.fillRoom();
   await dashboard.skip();
@@ -78,13 +78,13 @@ test("offline, with a failed favorite", async ({ startParty }) => {
   const { dashboard } = party;
   await party.fillRoom();
   await party.voteInQueue();
-  await party.network.disconnect();
+  await party.room.network.disconnect();
   await expect(dashboard.getAlert("You're offline. The music keeps playing.")).toBeVisible();
   await dashboard.openTab("Settings");
   await party.capture("settings-offline");
   await dashboard.openTab("Crew");
   await party.capture("crew-offline");
-  await party.callMusic("failNextFavorite");
+  await party.room.music.callControl("failNextFavorite");
   await dashboard.addFavorite();
   await expect(dashboard.getAlert("Couldn't save that favorite.")).toBeVisible();
   await party.capture("now-playing-offline");
@@ -93,7 +93,7 @@ test("offline, with a failed favorite", async ({ startParty }) => {
 test("playback problems and the expiry warning", async ({ startParty, server }) => {
   const party = await startParty();
   const { dashboard } = party;
-  await party.callMusic("markNeverStarting", "orbit-me");
+  await party.room.music.callControl("markNeverStarting", "orbit-me");
   await party.fillRoom();
   await dashboard.skip();
   await party.capture("now-playing-loading");
@@ -108,7 +108,7 @@ test("playback problems and the expiry warning", async ({ startParty, server }) 
   await dashboard.waitForNowPlaying("Kitchen Disco");
 
   await server.advanceClock(23 * 3_600_000 + 60_000);
-  await party.page.reload();
+  await dashboard.page.reload();
   await expect(dashboard.getAlert(/This room ends in/)).toBeVisible();
   await party.capture("now-playing-expiry");
 });
@@ -130,7 +130,7 @@ test("long and non-Latin text, 150 guests and 450 tracks", async ({ startParty, 
   const api = createApiClient({ baseUrl: server.url });
   for (let guestNumber = 4; guestNumber <= 150; guestNumber += 1) {
     await api.POST("/rooms/{code}/join", {
-      params: { path: { code: party.code } },
+      params: { path: { code: party.room.code } },
       body: { name: `Guest ${guestNumber}` },
     });
   }

@@ -42,14 +42,14 @@ test("a Battle room", async ({ startParty }) => {
   await expect(dashboard.battleCards).toHaveCount(2);
   await party.capture("queue-battle");
 
-  await party.callMusic("seekTo", 195_000);
-  await expect(party.page.getByText("Theo wins 4–2")).toBeVisible();
+  await party.room.music.callControl("seekTo", 195_000);
+  await expect(dashboard.page.getByText("Theo wins 4–2")).toBeVisible();
   await party.capture("queue-battle-result");
-  await party.callMusic("finishSong");
+  await party.room.music.callControl("finishSong");
 
   await dashboard.changeTheme("lagoon");
   await dashboard.openTab("Crew");
-  await expect(party.page.getByText("Theo wins 4–2")).toBeHidden();
+  await expect(dashboard.page.getByText("Theo wins 4–2")).toBeHidden();
   await expect(dashboard.getGuestRow("Theo")).toContainText("🔥×1");
   await party.capture("crew");
   await dashboard.getButton("Kick Sam").click();
@@ -74,7 +74,7 @@ test("a Jukebox room, Share and Search", async ({ startParty }) => {
   await party.capture("share-poster-sheet");
   await dashboard.pressSheetButton("Cancel");
   await Promise.all([
-    party.page.waitForEvent("download"),
+    dashboard.page.waitForEvent("download"),
     dashboard.getButton("Share the QR code as an image").click(),
   ]);
 
@@ -109,7 +109,7 @@ test("Settings and the set list", async ({ startParty }) => {
   await dashboard.setSwitch("Block explicit songs", true);
   await dashboard.setLongestSong("10 min");
   await dashboard.changeMode("Battle");
-  await expect(party.page.getByText("Battle starts after this song.")).toBeVisible();
+  await expect(dashboard.page.getByText("Battle starts after this song.")).toBeVisible();
   await party.capture("settings");
 
   await dashboard.pressSettingsButton(/^Play from/);

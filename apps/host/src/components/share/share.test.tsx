@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 import * as Clipboard from "expo-clipboard";
 import Svg from "react-native-svg";
 
@@ -39,7 +39,8 @@ describe("Share", () => {
 
   it("shares the QR code as a PNG file", async () => {
     const { sharing } = await renderRoom("/room/share");
-    jest.spyOn(Svg.prototype, "toDataURL").mockImplementation((callback) => callback("cG5n"));
+    const qrCode = within(screen.getByLabelText("QR code to join this room")).UNSAFE_getByType(Svg);
+    qrCode.instance.toDataURL = (callback: (content: string) => void) => callback("cG5n");
 
     await pressButton("Share the QR code as an image");
 
