@@ -47,7 +47,7 @@ export class FakeMusicService extends FakeLibrary implements MusicService {
   }
 
   subscribeToPlayback(listener: PlaybackListener): () => void {
-    return this.player.subscribeToEvents(listener);
+    return this.player.events.addListener(listener);
   }
 
   preloadSongs(catalogIds: string[]): void {

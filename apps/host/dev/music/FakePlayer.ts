@@ -1,8 +1,5 @@
-import type {
-  PlaybackErrorCode,
-  PlaybackEvent,
-  PlaybackListener,
-} from "../../src/services/music/MusicService";
+import type { PlaybackErrorCode } from "../../src/services/music/MusicService";
+import { PlaybackEmitter } from "../../src/services/music/player/PlaybackEmitter";
 
 const positionIntervalMs = 500;
 
@@ -18,7 +15,7 @@ interface LoadedSong {
 export class FakePlayer {
   /** Every song that became audible, in order. A resumed song is not listed again. */
   readonly playHistory: string[] = [];
-  private readonly listeners = new Set<PlaybackListener>();
+  readonly events = new PlaybackEmitter();
   private song: LoadedSong | null = null;
   private hasStarted = false;
   private shouldPlay = false;
@@ -26,11 +23,6 @@ export class FakePlayer {
 
   /** `getErrorCode` is read on every start and tick, and fails the song unless it is null. */
   constructor(private readonly getErrorCode: (catalogId: string) => PlaybackErrorCode | null) {}
-
-  subscribeToEvents(listener: PlaybackListener): () => void {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  }
 
   getAudibleCatalogId(): string | null {
     return this.timer === null ? null : (this.song?.catalogId ?? null);
@@ -56,7 +48,7 @@ export class FakePlayer {
     if (!this.hasStarted) this.playHistory.push(song.catalogId);
     this.hasStarted = true;
     this.timer = setInterval(() => this.advancePosition(song), positionIntervalMs);
-    this.emitProgress("playing", song);
+    this.events.emitProgress("playing", song);
   }
 
   async pauseSong(): Promise<void> {
@@ -65,7 +57,7 @@ export class FakePlayer {
     this.shouldPlay = false;
     this.stopTimer();
     await Promise.resolve();
-    if (song && song === this.song && wasAudible) this.emitProgress("paused", song);
+    if (song && song === this.song && wasAudible) this.events.emitProgress("paused", song);
   }
 
   unloadSong(): void {
@@ -81,32 +73,23 @@ export class FakePlayer {
     song.positionMs = Math.min(positionMs, song.durationMs);
     const hasEnded = song.positionMs === song.durationMs;
     if (hasEnded) this.unloadSong();
-    this.emitProgress(hasEnded ? "ended" : "position", song);
+    this.events.emitProgress(hasEnded ? "ended" : "position", song);
   }
 
   private advancePosition(song: LoadedSong): void {
     if (!this.failOnError(song)) this.seekTo(song.positionMs + positionIntervalMs);
   }
 
-  private failOnError({ catalogId, positionMs }: LoadedSong): boolean {
-    const code = this.getErrorCode(catalogId);
+  private failOnError(song: LoadedSong): boolean {
+    const code = this.getErrorCode(song.catalogId);
     if (code === null) return false;
     this.unloadSong();
-    this.emitEvent({ type: "error", catalogId, positionMs, code });
+    this.events.emitError(code, song);
     return true;
   }
 
   private stopTimer(): void {
     if (this.timer !== null) clearInterval(this.timer);
     this.timer = null;
-  }
-
-  private emitProgress(type: Exclude<PlaybackEvent["type"], "error">, song: LoadedSong): void {
-    const { catalogId, positionMs, durationMs } = song;
-    this.emitEvent({ type, catalogId, positionMs, durationMs });
-  }
-
-  private emitEvent(event: PlaybackEvent): void {
-    for (const listener of [...this.listeners]) listener(event);
   }
 }

@@ -9,13 +9,12 @@ import { LinkMusicLayout } from "./LinkMusicLayout";
 
 const problems = {
   noSubscription: {
-    emoji: "🎧",
+    emoji: "💳",
     title: "This account can't play music.",
-    message:
-      "Rooms need an active music subscription. Renew yours, or link an account that can stream.",
+    message: "Rooms need an active music subscription. Renew yours or link another account.",
   },
   unreachable: {
-    emoji: "🔌",
+    emoji: "📡",
     title: "Your library isn't answering.",
     message: "Check that it's running and that this phone is on the right network.",
   },

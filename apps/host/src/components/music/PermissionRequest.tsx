@@ -1,14 +1,16 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { Button, CardRow } from "~/components/shared";
+import { Button, CardRow, useIsShortWindow } from "~/components/shared";
 import type { MusicAccessQuery } from "~/hooks/useMusicAccess";
 import { useRequestMusicPermission } from "~/hooks/useRequestMusicPermission";
 
 import { LinkMusicIntro } from "./LinkMusicIntro";
 import { LinkMusicLayout } from "./LinkMusicLayout";
+import { RecordSleeve } from "./RecordSleeve";
 
 export function PermissionRequest({ query }: { query: MusicAccessQuery }): ReactElement {
+  const isShortWindow = useIsShortWindow();
   const request = useRequestMusicPermission(query.recheckAccess);
   return (
     <LinkMusicLayout
@@ -21,7 +23,8 @@ export function PermissionRequest({ query }: { query: MusicAccessQuery }): React
         />
       }
     >
-      <LinkMusicIntro message="Link your library once, and every room plays from it." />
+      {!isShortWindow && <RecordSleeve />}
+      <LinkMusicIntro message="Every room plays from your library." />
       <View className="gap-2.5">
         <CardRow emoji="🔎" title="Guests search it" subtitle="They never see your login." />
         <CardRow emoji="🔊" title="This phone plays it" subtitle="Connect any speaker." />

@@ -16,7 +16,7 @@ beforeEach(() => {
   };
   player = new SongPlayer(async () => output, sources);
   events = [];
-  player.subscribeToEvents((event) => events.push(event));
+  player.events.addListener((event) => events.push(event));
 });
 afterEach(() => jest.useRealTimers());
 
@@ -164,6 +164,14 @@ describe("lock screen", () => {
     await player.playSong("b", { metadata: { title: "Orbit Me", artist: "Juno" } });
     const expected = { title: "Orbit Me", artist: "Juno", albumTitle: "Album" };
     expect(output.lockScreenMetadata).toEqual(expected);
+  });
+
+  it("cannot restart a stopped song", async () => {
+    await playUntil("a", 60);
+    player.stopSong();
+    output.play();
+    output.emitStatus();
+    expect(output.shouldPlay).toBe(false);
   });
 
   it("is cleared by a stop, with no event", async () => {

@@ -1,13 +1,9 @@
 import type { AudioMetadata } from "expo-audio";
 
 import { getMusicErrorCode } from "../MusicError";
-import type {
-  PlaybackErrorCode,
-  PlaybackEvent,
-  PlaybackListener,
-  PlayOptions,
-} from "../MusicService";
+import type { PlaybackErrorCode, PlayOptions } from "../MusicService";
 import type { AudioOutput, AudioOutputStatus } from "./AudioOutput";
+import { PlaybackEmitter } from "./PlaybackEmitter";
 
 const staleStatusToleranceSeconds = 2;
 const endToleranceSeconds = 0.3;
@@ -46,7 +42,7 @@ interface CurrentSong {
 
 /** Plays one song at a time, and turns the output's statuses into `PlaybackEvent`s. */
 export class SongPlayer {
-  private readonly listeners = new Set<PlaybackListener>();
+  readonly events = new PlaybackEmitter();
   private outputCreation: Promise<void> | null = null;
   private output: AudioOutput | null = null;
   private song: CurrentSong | null = null;
@@ -57,11 +53,6 @@ export class SongPlayer {
     private readonly createOutput: () => Promise<AudioOutput>,
     private readonly sources: SongSources,
   ) {}
-
-  subscribeToEvents(listener: PlaybackListener): () => void {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  }
 
   playSong(catalogId: string, options: PlayOptions): Promise<void> {
     this.output?.pause();
@@ -136,12 +127,14 @@ export class SongPlayer {
       this.output?.play();
     } catch {
       // iOS refuses to activate the audio session during a call.
-      this.emitProgress("paused", song);
+      this.events.emitProgress("paused", song);
     }
   }
 
   private handleStatus(status: AudioOutputStatus): void {
     const { song, output } = this;
+    // The output keeps a stopped song loaded, and a headset button can start it again.
+    if (!song && status.playing) output?.pause();
     if (!song || !output || song.phase === "resolving") return;
     // A status does not name its source, and those of the previous song can still be queued.
     const isStale = Math.abs(status.currentTime - output.currentTime) > staleStatusToleranceSeconds;
@@ -175,13 +168,13 @@ export class SongPlayer {
       status.duration > 0 && status.duration - status.currentTime < endToleranceSeconds;
     if (status.didJustFinish || (isAtEnd && !status.playing && song.shouldPlay)) {
       this.song = null;
-      this.emitProgress("ended", song);
+      this.events.emitProgress("ended", song);
     } else if (status.playing !== song.isAudible) {
       song.isAudible = status.playing;
       song.shouldPlay = status.playing;
-      this.emitProgress(status.playing ? "playing" : "paused", song);
+      this.events.emitProgress(status.playing ? "playing" : "paused", song);
     } else if (status.playing) {
-      this.emitProgress("position", song);
+      this.events.emitProgress("position", song);
     }
   }
 
@@ -209,16 +202,7 @@ export class SongPlayer {
   private failSong(song: CurrentSong, code: PlaybackErrorCode): void {
     if (song !== this.song) return;
     this.song = null;
-    this.emitEvent({ type: "error", catalogId: song.catalogId, positionMs: song.positionMs, code });
-  }
-
-  private emitProgress(type: Exclude<PlaybackEvent["type"], "error">, song: CurrentSong): void {
-    const { catalogId, positionMs, durationMs } = song;
-    this.emitEvent({ type, catalogId, positionMs, durationMs });
-  }
-
-  private emitEvent(event: PlaybackEvent): void {
-    for (const listener of [...this.listeners]) listener(event);
+    this.events.emitError(code, song);
   }
 }
 

@@ -10,6 +10,9 @@ export interface IndexedSong {
   album: string;
 }
 
+/** Relevance by catalog id. */
+type Scores = Map<string, number>;
+
 const fieldBoosts = { title: 3, artist: 2 };
 const minFuzzyTokenLength = 4;
 // Bounds the work for a prefix of one or two letters, which can match most of a large catalog.
@@ -55,24 +58,28 @@ export class SongIndex<Song extends IndexedSong> {
    * Returns the score of each song that matches all `tokens`. MiniSearch's own AND scores every
    * match of every token first, which takes several times as long for a word like "the".
    */
-  private scoreSongs(tokens: string[], isFuzzy: boolean): Map<string, number> {
-    let scores: Map<string, number> | null = null;
+  private scoreSongs(tokens: string[], isFuzzy: boolean): Scores {
+    let scores: Scores | undefined;
     for (const token of tokens) {
-      const candidates: Map<string, number> | null = scores;
-      let prefixMatchCount = 0;
-      const matches = this.index.search(token, {
-        boost: fieldBoosts,
-        prefix: true,
-        fuzzy: isFuzzy && token.length >= minFuzzyTokenLength ? 1 : false,
-        // A boost of 0 skips the song.
-        boostDocument: (catalogId: string, indexedToken) => {
-          if (candidates) return Number(candidates.has(catalogId));
-          return Number(indexedToken === token || ++prefixMatchCount <= maxPrefixMatchCount);
-        },
-      });
-      scores = new Map(matches.map(({ id, score }) => [id, score + (candidates?.get(id) ?? 0)]));
+      scores = this.scoreToken(token, isFuzzy, scores);
       if (scores.size === 0) break;
     }
     return scores ?? new Map();
+  }
+
+  /** Searches within `candidates`, if given, and adds to their scores. */
+  private scoreToken(token: string, isFuzzy: boolean, candidates?: Scores): Scores {
+    let prefixMatchCount = 0;
+    const matches = this.index.search(token, {
+      boost: fieldBoosts,
+      prefix: true,
+      fuzzy: isFuzzy && token.length >= minFuzzyTokenLength ? 1 : false,
+      // A boost of 0 skips the song.
+      boostDocument: (catalogId: string, indexedToken) => {
+        if (candidates) return Number(candidates.has(catalogId));
+        return Number(indexedToken === token || ++prefixMatchCount <= maxPrefixMatchCount);
+      },
+    });
+    return new Map(matches.map(({ id, score }) => [id, score + (candidates?.get(id) ?? 0)]));
   }
 }

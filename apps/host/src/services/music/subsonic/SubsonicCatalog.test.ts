@@ -96,3 +96,8 @@ it("indexes the catalog again after an hour", async () => {
   jest.advanceTimersByTime(60 * 60_000);
   expect(await searchIds("ultimo")).toEqual(["new"]);
 });
+
+it("does not report a lack of explicit marks from an index that failed", async () => {
+  server.baseUrl = "https://elsewhere.test";
+  await expect(catalog.hasExplicitMarks()).rejects.toMatchObject({ code: "network" });
+});

@@ -1,7 +1,9 @@
+import { MusicError } from "../MusicError";
 import { maxSearchResultCount } from "../MusicService";
 import { SongIndex } from "../search/SongIndex";
 import type { SubsonicClient } from "./SubsonicClient";
 import type { SubsonicSong } from "./SubsonicSong";
+import { waitAtMost } from "./waitAtMost";
 
 // One page is indexed per response, so the JavaScript thread is free between pages.
 const pageSize = 500;
@@ -66,7 +68,11 @@ export class SubsonicCatalog {
 
   async hasExplicitMarks(): Promise<boolean> {
     if (!this.hasMarkedSong) await this.updateIndex();
-    return this.hasMarkedSong;
+    if (this.hasMarkedSong || this.indexedAtMs !== null) return this.hasMarkedSong;
+    throw new MusicError(
+      "network",
+      `read explicit marks: indexing failed at offset=${this.nextOffset}`,
+    );
   }
 
   addSongs(songs: SubsonicSong[]): void {
@@ -93,14 +99,4 @@ export class SubsonicCatalog {
       previousFirstId = firstId;
     }
   }
-}
-
-function waitAtMost(task: Promise<void>, timeoutMs: number): Promise<void> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(resolve, timeoutMs);
-    void task.then(() => {
-      clearTimeout(timer);
-      resolve();
-    });
-  });
 }

@@ -144,7 +144,7 @@ export class SubsonicMusicService implements MusicService {
   }
 
   subscribeToPlayback(listener: PlaybackListener): () => void {
-    return this.player.subscribeToEvents(listener);
+    return this.player.events.addListener(listener);
   }
 
   preloadSongs(catalogIds: string[]): void {

@@ -96,3 +96,26 @@ it("times out on a server that never responds", async () => {
 
   expect(await failure).toMatchObject({ code: "network" });
 });
+
+describe("with a plain HTTP server that answers at once", () => {
+  async function findBaseUrl(httpsDelayMs) {
+    jest.useFakeTimers();
+    const httpServer = new MockSubsonicServer("http://nas.local");
+    const httpsServer = new MockSubsonicServer("https://nas.local");
+    globalThis.fetch = (url) =>
+      url.startsWith("https:")
+        ? new Promise((resolve) => setTimeout(resolve, httpsDelayMs, httpsServer.fetch(url)))
+        : httpServer.fetch(url);
+    const credentials = signInAt("nas.local");
+    await jest.advanceTimersByTimeAsync(1000);
+    return (await credentials).baseUrl;
+  }
+
+  it("prefers HTTPS that answers a moment later", async () => {
+    expect(await findBaseUrl(300)).toBe("https://nas.local");
+  });
+
+  it("does not wait for HTTPS that hangs", async () => {
+    expect(await findBaseUrl(60_000)).toBe("http://nas.local");
+  });
+});

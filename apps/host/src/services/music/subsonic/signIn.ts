@@ -1,7 +1,7 @@
 import { md5 } from "@noble/hashes/legacy";
 import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils";
 
-import { getMusicErrorCode, MusicError } from "../MusicError";
+import { getMusicErrorCode, MusicError, type MusicErrorCode } from "../MusicError";
 import type { LibraryLogin } from "../MusicService";
 import { getBaseUrlCandidates, isLocalUrl } from "./libraryAddress";
 import {
@@ -13,8 +13,11 @@ import {
   subsonicErrorCodes,
   toMusicError,
 } from "./sendRequest";
+import { waitAtMost } from "./waitAtMost";
 
 const probeTimeoutMs = 5000;
+// The wait for a preferred candidate once another has answered. TLS to a plain HTTP port can hang.
+const preferredProbeTimeoutMs = 1000;
 
 export interface SubsonicCredentials {
   baseUrl: string;
@@ -46,19 +49,22 @@ export async function signIn(login: LibraryLogin, salt: string): Promise<Subsoni
 
 /** Probes every candidate at once and without credentials: a Subsonic error identifies a server. */
 async function findBaseUrl(address: string): Promise<string> {
-  const probes = getBaseUrlCandidates(address).map((baseUrl) => ({
-    baseUrl,
-    errorCode: sendPing(baseUrl, {}).then(() => null, getMusicErrorCode),
-  }));
-  let hasResponded = false;
-  for (const probe of probes) {
-    const errorCode = await probe.errorCode;
-    if (errorCode === null) return probe.baseUrl;
-    hasResponded ||= errorCode === "not_music_server";
-  }
+  const candidates = getBaseUrlCandidates(address);
+  const errorCodes = new Map<string, MusicErrorCode | null>();
+  await new Promise<void>((resolve) => {
+    const probes = candidates.map(async (baseUrl) => {
+      const errorCode = await sendPing(baseUrl, {}).then(() => null, getMusicErrorCode);
+      errorCodes.set(baseUrl, errorCode);
+      if (errorCode === null) resolve(waitAtMost(Promise.all(probes), preferredProbeTimeoutMs));
+    });
+    void Promise.all(probes).then(() => resolve());
+  });
+
+  const baseUrl = candidates.find((candidate) => errorCodes.get(candidate) === null);
+  if (baseUrl) return baseUrl;
   throw new MusicError(
-    hasResponded ? "not_music_server" : "network",
-    `find library server: no Subsonic response, candidateCount=${probes.length}`,
+    [...errorCodes.values()].includes("not_music_server") ? "not_music_server" : "network",
+    `find library server: no Subsonic response, candidateCount=${candidates.length}`,
   );
 }
 
