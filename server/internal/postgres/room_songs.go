@@ -13,14 +13,20 @@ import (
 	"auxpopuli/server/internal/room"
 )
 
-// SaveSongs implements realtime.SongStore.
+// SaveSongs implements realtime.SongStore. It locks the room's key before the songs, in the order
+// of DeleteRoom, so that the two cannot deadlock. That lock does not conflict with UpdateRoom.
 func (s *RoomStore) SaveSongs(ctx context.Context, roomID string, songs []room.Song) error {
 	return s.runQuery(ctx, "save songs", func(db *gorm.DB) error {
-		err := upsertSongs(db, roomID, songs)
-		if errors.Is(err, gorm.ErrForeignKeyViolated) {
-			return realtime.ErrRoomNotFound
-		}
-		return err
+		return db.Transaction(func(tx *gorm.DB) error {
+			lock := tx.Exec("SELECT 1 FROM rooms WHERE id = ? FOR KEY SHARE", roomID)
+			if lock.Error != nil {
+				return lock.Error
+			}
+			if lock.RowsAffected == 0 {
+				return realtime.ErrRoomNotFound
+			}
+			return upsertSongs(tx, roomID, songs)
+		})
 	})
 }
 

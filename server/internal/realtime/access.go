@@ -102,7 +102,11 @@ func (h *Hub) findOpenRoom(ctx context.Context, typedCode string) (RoomSummary, 
 	if err != nil {
 		return RoomSummary{}, errRoomNotOpen
 	}
-	return h.requireOpenRoom(h.store.FindRoomByCode(ctx, code))
+	shared, err, _ := h.codeLookups.Do(code, func() (any, error) {
+		return h.store.FindRoomByCode(context.WithoutCancel(ctx), code)
+	})
+	summary, _ := shared.(RoomSummary)
+	return h.requireOpenRoom(summary, err)
 }
 
 func (h *Hub) findOwnRoom(ctx context.Context, hostID, typedCode string) (RoomSummary, error) {

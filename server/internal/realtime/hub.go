@@ -15,6 +15,7 @@ import (
 
 	"github.com/jonboulle/clockwork"
 	"github.com/prometheus/client_golang/prometheus"
+	"golang.org/x/sync/singleflight"
 
 	"auxpopuli/server/internal/protocol"
 	"auxpopuli/server/internal/socket"
@@ -71,6 +72,8 @@ type Hub struct {
 	goroutines  sync.WaitGroup
 	// checkRequests makes the periodic room check run at once.
 	checkRequests chan struct{}
+	// codeLookups lets the sockets of a room that reconnects at once share their query.
+	codeLookups singleflight.Group
 
 	mutex        sync.Mutex
 	activeRooms  map[string]*activeRoom

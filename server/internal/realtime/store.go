@@ -57,7 +57,7 @@ type Store interface {
 	DeleteRoom(ctx context.Context, roomID string) error
 }
 
-// SongStore keeps the songs that a room's host has reported. It does not lock the room.
+// SongStore keeps the songs that a room's host has reported. It does not delay UpdateRoom.
 type SongStore interface {
 	// SaveSongs inserts songs, or replaces those with the same CatalogID. The ids are distinct.
 	SaveSongs(ctx context.Context, roomID string, songs []room.Song) error

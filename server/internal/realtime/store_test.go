@@ -51,6 +51,16 @@ func TestPostgresStoreLeavesNoRowOfDeletedRoom(t *testing.T) {
 	}
 }
 
+func TestPostgresStoreSavesSongsWhileTheRoomIsLocked(t *testing.T) {
+	f := newStoreFixture(t, postgres.NewRoomStore(openDatabaseWithHosts(t)))
+
+	err := f.UpdateRoom(t.Context(), f.room.ID, func(realtime.LockedRoom) (*room.Writes, error) {
+		return nil, f.SaveSongs(t.Context(), f.room.ID, []room.Song{{CatalogID: "found"}})
+	})
+
+	assert.NoError(t, err)
+}
+
 func openDatabaseWithHosts(t *testing.T) *gorm.DB {
 	db := testdatabase.Open(t)
 	for _, id := range []string{hostID, otherHostID} {

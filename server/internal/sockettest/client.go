@@ -10,6 +10,7 @@ import (
 	"strings"
 	"sync"
 	"testing"
+	"time"
 
 	"github.com/gorilla/websocket"
 	"github.com/stretchr/testify/require"
@@ -54,6 +55,11 @@ func Dial(t testing.TB, socketURL string) *Client {
 	webSocket, response, err := dialer.DialContext(t.Context(), socketURL, nil)
 	require.NoError(t, err)
 	require.NoError(t, response.Body.Close())
+
+	// The default handler allows a pong 1 s, which a loaded machine can exceed.
+	webSocket.SetPingHandler(func(data string) error {
+		return webSocket.WriteControl(websocket.PongMessage, []byte(data), time.Now().Add(waitTimeout))
+	})
 
 	client := &Client{
 		t:              t,
