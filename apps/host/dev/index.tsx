@@ -1,7 +1,6 @@
 import "@expo/metro-runtime";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import Constants from "expo-constants";
 import { Platform } from "react-native";
 
 import { registerApp } from "~/registerApp";
@@ -17,10 +16,9 @@ import { simulatePhone } from "./preview/simulatePhone";
 const devServerPort = 8080;
 const isBrowser = Platform.OS === "web";
 
-/** Returns the address of the dev server on the machine that serves this bundle. */
+/** On a phone, @expo/metro-runtime sets `location` to the address that served this bundle. */
 function getDefaultApiUrl(): string {
-  const bundleHost = isBrowser ? location.host : Constants.expoConfig?.hostUri;
-  return `http://${new URL(`http://${bundleHost ?? "localhost"}`).hostname}:${devServerPort}`;
+  return `http://${location.hostname}:${devServerPort}`;
 }
 
 const config = globalThis.auxPopuliDevConfig;

@@ -6,8 +6,8 @@ import { Resvg } from "@resvg/resvg-js";
 
 const palette = palettes[defaultThemeName];
 
-/** Android masks an adaptive icon to as little as the central 61% of its width. */
-const adaptiveIconScale = 0.54;
+/** Keeps the figures inside the central 66 of 108 dp, which no Android launcher masks. */
+const adaptiveIconScale = 0.62;
 
 function formatElement(name: string, attributes: Record<string, number>): string {
   const pairs = Object.entries(attributes).map(([key, value]) => `${key}="${value}"`);

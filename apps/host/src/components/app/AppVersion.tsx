@@ -2,12 +2,11 @@ import Constants from "expo-constants";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { Logo, Text } from "~/components/shared";
+import { Text } from "~/components/shared";
 
 export function AppVersion(): ReactElement {
   return (
-    <View className="grow items-center justify-end gap-2">
-      <Logo />
+    <View className="grow items-center justify-end">
       <Text variant="caption" tone="muted">
         Aux Populi {Constants.expoConfig?.version}
       </Text>

@@ -44,11 +44,12 @@ export function RoomOverview(): ReactElement {
 }
 
 function OverviewSkeleton(): ReactElement {
+  const isShortWindow = useIsShortWindow();
   return (
     <Skeleton>
       <View className="mt-5 h-9 w-2/3 rounded-row bg-text/10" />
       <View className="mb-5 mt-2.5 h-9 w-1/2 rounded-row bg-text/10" />
-      <View className="h-60 rounded-artwork bg-text/10" />
+      <View className={`rounded-artwork bg-text/10 ${isShortWindow ? "h-36" : "h-60"}`} />
     </Skeleton>
   );
 }
