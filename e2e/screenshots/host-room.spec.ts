@@ -122,7 +122,8 @@ test("Settings and the set list", async ({ startParty }) => {
 
   await dashboard.setSwitch("Pause requests", true);
   await dashboard.setSwitch("Lock the room", true);
-  await dashboard.getButton("End Room").evaluate((button) => button.scrollIntoView());
+  await dashboard.page.mouse.wheel(0, 2000);
+  await expect(dashboard.getButton("End Room")).toBeInViewport({ ratio: 1 });
   await party.capture("settings-end");
   await dashboard.openTab("Queue");
   await party.capture("queue-requests-paused");

@@ -11,11 +11,13 @@ import { TrackProgress } from "~/components/nowPlaying/TrackProgress";
 import { UpNextCard } from "~/components/nowPlaying/UpNextCard";
 import { RoomScreen } from "~/components/room/RoomScreen";
 import { useIsShortWindow } from "~/components/shared";
+import { useIsConnecting } from "~/hooks/room/useConnection";
 import { usePlayback } from "~/room/roomHooks";
 
 export default function NowPlayingScreen(): ReactElement {
   const track = usePlayback((state) => state.track);
-  const isLoading = usePlayback(({ status }) => status === "loading");
+  const isConnecting = useIsConnecting();
+  const isLoading = usePlayback(({ status }) => status === "loading") || isConnecting;
   const gapClass = useIsShortWindow() ? "gap-2.5" : "gap-4";
 
   return (

@@ -46,7 +46,7 @@ function EmptyCrew(): ReactElement {
 function PassUpsell(): ReactElement | null {
   const router = useRouter();
   const { data: account } = useAccount();
-  if (!account || account.passActive) return null;
+  if (useIsConnecting() || !account || account.passActive) return null;
   return (
     <View className="pt-3">
       <CardRow

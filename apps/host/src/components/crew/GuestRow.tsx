@@ -49,6 +49,7 @@ export const GuestRow = memo(function GuestRow({ guest, onKick }: GuestRowProps)
         accessibilityLabel={`Kick ${guest.name}`}
         variant="tonal"
         isCompact
+        className="min-w-16"
         isDisabled={!isOnline}
         onPress={() => onKick(guest)}
       />

@@ -1,5 +1,5 @@
 import { buildGuest, buildRoom, buildSnapshot } from "@aux-populi/room-client/src/test";
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildAccount } from "../../../dev/testing/FakeApi";
 import { buildPartySnapshot } from "../../../dev/testing/partySnapshot";
@@ -55,6 +55,15 @@ describe("Crew", () => {
     await pressButton("Let them stay");
 
     expect(getPayloads(server, "kick")).toEqual([]);
+    expect(screen.queryByText("Kick Theo?")).toBeNull();
+  });
+
+  it("closes the confirmation on Android's back button", async () => {
+    await renderRoom("/room/crew", buildPartySnapshot());
+    await pressButton("Kick Theo");
+
+    fireEvent(screen.getByText("Kick Theo?"), "requestClose");
+
     expect(screen.queryByText("Kick Theo?")).toBeNull();
   });
 

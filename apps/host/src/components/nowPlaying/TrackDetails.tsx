@@ -21,16 +21,16 @@ export function TrackDetails({ track }: { track: Track }): ReactElement {
       >
         {track.title}
       </Text>
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-1.5">
         <Text
           variant={isShortWindow ? "detail" : "body"}
           tone="muted"
           numberOfLines={1}
-          className="flex-1 text-left"
+          className="max-w-full text-left"
         >
           {track.artist}
         </Text>
-        <View className="max-w-[58%] flex-row">
+        <View className="max-w-full flex-row">
           <RequesterChip track={track} />
         </View>
       </View>

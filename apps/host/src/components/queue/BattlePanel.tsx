@@ -27,8 +27,8 @@ export function BattlePanel({ onSelectTrack }: BattlePanelProps): ReactElement |
   const { votesA, votesB, winnerTrackId } = battle;
   return (
     <View className="gap-2.5">
-      <View className="flex-row items-center justify-between gap-2">
-        <Text role="heading" variant="label" tone="muted" className="flex-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text role="heading" variant="label" tone="muted">
           {isShortWindow ? "For next song" : "Battle for next song"}
         </Text>
         <BattleCountdown />

@@ -50,7 +50,7 @@ export function InviteCard({ qrCodeRef }: { qrCodeRef: RefObject<Svg | null> }):
         tone="background"
         isBold
         selectable
-        className="mt-1 text-center"
+        className="mt-1 self-stretch text-center"
       >
         {joinUrl.replace(/^https?:\/\//, "")}
       </Text>

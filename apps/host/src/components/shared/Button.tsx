@@ -48,7 +48,7 @@ export function Button({
   const { classes, tone } = variants[variant];
   const color = useToneColor(tone);
   const isTextOnly = variant === "text" || variant === "inverseText";
-  const sizeClasses = isCompact || isTextOnly ? "min-h-target px-3.5" : "min-h-button px-4";
+  const sizeClasses = isCompact || isTextOnly ? "min-h-target px-3" : "min-h-button px-4";
 
   return (
     <Pressable

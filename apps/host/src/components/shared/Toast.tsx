@@ -35,8 +35,12 @@ export function showErrorToast(message: string, onRetry?: () => void): void {
 }
 
 function ToastCard({ emoji, message, onRetry }: ToastContent): ReactElement {
+  const insets = useSafeAreaInsets();
   return (
-    <View className="mx-3.5 min-h-[60px] flex-row items-center gap-3 self-stretch rounded-input bg-text px-4">
+    <View
+      style={{ marginBottom: insets.bottom }}
+      className="mx-3.5 min-h-[60px] flex-row items-center gap-3 self-stretch rounded-input bg-text px-4"
+    >
       <Emoji symbol={emoji} size={18} />
       <Text role="alert" variant="detail" tone="background" isBold className="flex-1 py-3">
         {message}
@@ -63,8 +67,5 @@ const toastConfig: ToastConfig = {
 
 /** Mount once, as the last child of the root `ThemeProvider`. */
 export function ToastHost(): ReactElement {
-  const insets = useSafeAreaInsets();
-  return (
-    <Toast config={toastConfig} position="bottom" bottomOffset={insets.bottom + bottomOffset} />
-  );
+  return <Toast config={toastConfig} position="bottom" bottomOffset={bottomOffset} />;
 }
