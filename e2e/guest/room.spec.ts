@@ -13,9 +13,9 @@ test("rows stay where they are under a finger, and move once it lifts", async ({
   await session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints });
 
   await party.voteForSong("Kitchen Disco", "Maya");
-  await party.host.client.sendCommand("modeChange", { mode: "battle" });
+  party.host.disconnect();
 
-  await expect(guest.page.getByText("Battle starts after this song.")).toBeVisible();
+  await expect(guest.page.getByText("Waiting for the host.")).toBeVisible();
   await expect(guest.getVoteButton("Kitchen Disco")).toHaveText("1");
   expect(await guest.getQueueRow("Orbit Me").boundingBox()).toEqual(expectedBox);
   await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });

@@ -1,6 +1,8 @@
-import { type RefObject, useEffect, useState } from "react";
+import { type RefObject, startTransition, useEffect, useState } from "react";
 
 const overscanRowCount = 6;
+/** Fills a phone's screen. The other rows mount after the first paint. */
+const initialRowCount = 8;
 
 interface IndexRange {
   startIndex: number;
@@ -12,7 +14,7 @@ export function useVisibleRange(
   listRef: RefObject<HTMLElement | null>,
   rowHeightRems: number,
 ): IndexRange {
-  const [range, setRange] = useState<IndexRange>({ startIndex: 0, endIndex: 2 * overscanRowCount });
+  const [range, setRange] = useState<IndexRange>({ startIndex: 0, endIndex: initialRowCount });
 
   useEffect(() => {
     function measureRange(): void {
@@ -31,7 +33,7 @@ export function useVisibleRange(
           : { startIndex, endIndex },
       );
     }
-    const frameId = requestAnimationFrame(measureRange);
+    const frameId = requestAnimationFrame(() => startTransition(measureRange));
     window.addEventListener("scroll", measureRange);
     window.addEventListener("resize", measureRange);
     return () => {

@@ -1,10 +1,8 @@
 import type { Track } from "@aux-populi/api";
 import type { RoomState } from "@aux-populi/room-client";
 import type { ReactElement, ReactNode } from "react";
-import { useShallow } from "zustand/react/shallow";
 
-import { useFrozenWhilePressed } from "../../hooks/useFrozenWhilePressed";
-import { useRoomState } from "../../hooks/useRoomClient";
+import { useStableTracks } from "../../hooks/useStableTracks";
 import { WindowedList } from "../shared/WindowedList";
 import { QueueRow } from "./QueueRow";
 
@@ -15,7 +13,7 @@ interface QueueListProps {
 
 /** Keeps its rows and their order while a finger is on it. The vote counts stay live. */
 export function QueueList({ selectTracks, emptyState }: QueueListProps): ReactElement {
-  const [tracks, pressHandlers] = useFrozenWhilePressed(useRoomState(useShallow(selectTracks)));
+  const [tracks, pressHandlers] = useStableTracks(selectTracks);
   return (
     <div {...pressHandlers}>
       {tracks.length === 0 ? (

@@ -2,7 +2,7 @@ import { buildTrack } from "@aux-populi/room-client/src/test";
 import { fireEvent, screen, within } from "@testing-library/react";
 import { describe, expect, it } from "vitest";
 
-import { unfreezeDelayMs } from "../../hooks/useFrozenWhilePressed";
+import { refreshIntervalMs, unfreezeDelayMs } from "../../hooks/useStableTracks";
 import {
   advanceTime,
   buildVoteEvent,
@@ -70,6 +70,17 @@ describe("order", () => {
     expect(getTitles("Queue")).toEqual(["Title b", "Title a"]);
   });
 
+  it("applies a second change once the refresh interval has passed", async () => {
+    const { commitEvents } = await renderRoom({ tracks });
+    commitEvents(buildVoteEvent(trackB, "maya", 1));
+
+    commitEvents(buildVoteEvent(trackA, "maya", 2));
+
+    expect(getTitles("Queue")).toEqual(["Title b", "Title a"]);
+    await advanceTime(refreshIntervalMs);
+    expect(getTitles("Queue")).toEqual(["Title a", "Title b"]);
+  });
+
   it("is frozen under a finger while the counts stay live", async () => {
     const { commitEvents } = await renderRoom({ tracks });
     fireEvent.touchStart(getVoteButton("a"));
@@ -92,13 +103,13 @@ describe("order", () => {
     expect(getTitles("Queue")).toEqual(["Title b", "Title a"]);
   });
 
-  it("is not frozen by the mousedown that a long press emulates without a mouseup", async () => {
-    const { commitEvents } = await renderRoom({ tracks });
-    fireEvent.mouseDown(getVoteButton("a"));
+  it("is frozen while a mouse button is down", async () => {
+    const { user, commitEvents } = await renderRoom({ tracks });
+    await user.pointer({ keys: "[MouseLeft>]", target: getVoteButton("a") });
 
     commitEvents(buildVoteEvent(trackB, "maya", 1));
 
-    expect(getTitles("Queue")).toEqual(["Title b", "Title a"]);
+    expect(getTitles("Queue")).toEqual(["Title a", "Title b"]);
   });
 
   it("keeps a removed row under a finger, with its vote disabled", async () => {

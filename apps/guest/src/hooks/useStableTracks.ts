@@ -1,0 +1,70 @@
+import type { Track } from "@aux-populi/api";
+import type { RoomState } from "@aux-populi/room-client";
+import { type DOMAttributes, type PointerEvent, useEffect, useRef, useState } from "react";
+import { useDebouncedCallback, useThrottledCallback } from "use-debounce";
+import { shallow } from "zustand/shallow";
+
+import { useRoomClient } from "./useRoomClient";
+
+/** In a busy room, rows that moved on every vote would never come to rest. */
+export const refreshIntervalMs = 1000;
+/** Long enough for a second tap to land on the row that the guest aimed at. */
+export const unfreezeDelayMs = 800;
+
+/**
+ * Selects a list that changes at most once per `refreshIntervalMs`, and never during a press on
+ * the element that has the returned handlers.
+ */
+export function useStableTracks(
+  selectTracks: (state: RoomState) => Track[],
+): [Track[], DOMAttributes<HTMLElement>] {
+  const { store } = useRoomClient();
+  const [tracks, setTracks] = useState(readTracks);
+  const isFrozenRef = useRef(false);
+
+  function readTracks(): Track[] {
+    const { roomState } = store.getState();
+    return roomState ? selectTracks(roomState) : [];
+  }
+
+  function refreshTracks(): void {
+    if (isFrozenRef.current) return;
+    const newTracks = readTracks();
+    if (!shallow(tracks, newTracks)) setTracks(newTracks);
+  }
+
+  const scheduleRefresh = useThrottledCallback(refreshTracks, refreshIntervalMs);
+  useEffect(() => {
+    // Catches a change since the first render, without delaying the next one.
+    scheduleRefresh();
+    scheduleRefresh.cancel();
+    return store.subscribe(() => scheduleRefresh());
+  }, [store, scheduleRefresh]);
+
+  const unfreezeLater = useDebouncedCallback(() => {
+    isFrozenRef.current = false;
+    refreshTracks();
+  }, unfreezeDelayMs);
+
+  function freezeTracks(): void {
+    unfreezeLater.cancel();
+    isFrozenRef.current = true;
+  }
+
+  // A touch's pointer ends as soon as it starts to scroll, so only its touch events unfreeze.
+  function handlePointerEnd(event: PointerEvent): void {
+    if (event.pointerType !== "touch") unfreezeLater();
+  }
+
+  return [
+    tracks,
+    {
+      onTouchStart: freezeTracks,
+      onTouchEnd: (event) => event.touches.length === 0 && unfreezeLater(),
+      onTouchCancel: () => unfreezeLater(),
+      onPointerDown: freezeTracks,
+      onPointerUp: handlePointerEnd,
+      onPointerLeave: handlePointerEnd,
+    },
+  ];
+}
