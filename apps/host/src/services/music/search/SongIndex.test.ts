@@ -57,3 +57,11 @@ it("finds a whole word behind thousands of songs that share its prefix", () => {
   const songs = [...Array.from({ length: 3000 }, () => ({ title: "Gold" })), { title: "Go" }];
   expect(searchTitles(songs, "go")[0]).toBe("Go");
 });
+
+it("finds a one-word title behind thousands of titles that contain the word", () => {
+  const songs = [
+    ...Array.from({ length: 3000 }, () => ({ title: "Love Song" })),
+    { title: "Love" },
+  ];
+  expect(searchTitles(songs, "love")[0]).toBe("Love");
+});

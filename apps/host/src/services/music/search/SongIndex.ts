@@ -1,4 +1,4 @@
-import MiniSearch from "minisearch";
+import MiniSearch, { type SearchOptions } from "minisearch";
 
 import { maxSearchResultCount } from "../MusicService";
 import { tokenizeText } from "./tokenizeText";
@@ -10,13 +10,9 @@ export interface IndexedSong {
   album: string;
 }
 
-/** Relevance by catalog id. */
-type Scores = Map<string, number>;
-
 const fieldBoosts = { title: 3, artist: 2 };
 const minFuzzyTokenLength = 4;
-// Bounds the work for a prefix of one or two letters, which can match most of a large catalog.
-const maxPrefixMatchCount = 2000;
+const maxCandidateCount = 1000;
 
 /** An in-memory full-text index over title, artist and album. */
 export class SongIndex<Song extends IndexedSong> {
@@ -42,44 +38,64 @@ export class SongIndex<Song extends IndexedSong> {
 
   /** Matches every word of `term` in any order, and tolerates a typo if nothing else matches. */
   searchSongs(term: string): Song[] {
-    // The longest token is usually the rarest, and so leaves the fewest songs to score.
+    // The longest token is usually the rarest, and so narrows the candidates soonest.
     const tokens = [...new Set(tokenizeText(term))].sort(
       (left, right) => right.length - left.length,
     );
-    const exactScores = this.scoreSongs(tokens, false);
-    const scores = exactScores.size > 0 ? exactScores : this.scoreSongs(tokens, true);
-    return [...scores]
-      .sort(([, left], [, right]) => right - left)
-      .slice(0, maxSearchResultCount)
-      .flatMap(([catalogId]) => this.songsById.get(catalogId) ?? []);
+    // A letter on its own is the prefix of too much of the catalog to mean anything.
+    const prefix = tokens.join("").length > 1;
+    const exactMatches = this.rankMatches(tokens, { prefix });
+    if (exactMatches.length > 0) return exactMatches;
+    return this.rankMatches(tokens, { prefix, fuzzy: getMaxTypoCount });
   }
 
   /**
-   * Returns the score of each song that matches all `tokens`. MiniSearch's own AND scores every
-   * match of every token first, which takes several times as long for a word like "the".
+   * MiniSearch scores every match of every token before it intersects them, which is slow for a
+   * word like "the". A `boostDocument` of 0 skips a song, so only the candidates are scored.
    */
-  private scoreSongs(tokens: string[], isFuzzy: boolean): Scores {
-    let scores: Scores | undefined;
-    for (const token of tokens) {
-      scores = this.scoreToken(token, isFuzzy, scores);
-      if (scores.size === 0) break;
-    }
-    return scores ?? new Map();
+  private rankMatches(tokens: string[], options: SearchOptions): Song[] {
+    const candidateIds = this.limitCandidates(this.findCandidates(tokens, options));
+    if (candidateIds.size === 0) return [];
+    const matches = this.index.search(tokens.join(" "), {
+      ...options,
+      boost: fieldBoosts,
+      boostDocument: (catalogId: string) => Number(candidateIds.has(catalogId)),
+    });
+    return this.getSongs(matches.slice(0, maxSearchResultCount).map(({ id }) => id as string));
   }
 
-  /** Searches within `candidates`, if given, and adds to their scores. */
-  private scoreToken(token: string, isFuzzy: boolean, candidates?: Scores): Scores {
-    let prefixMatchCount = 0;
-    const matches = this.index.search(token, {
-      boost: fieldBoosts,
-      prefix: true,
-      fuzzy: isFuzzy && token.length >= minFuzzyTokenLength ? 1 : false,
-      // A boost of 0 skips the song.
-      boostDocument: (catalogId: string, indexedToken) => {
-        if (candidates) return Number(candidates.has(catalogId));
-        return Number(indexedToken === token || ++prefixMatchCount <= maxPrefixMatchCount);
-      },
-    });
-    return new Map(matches.map(({ id, score }) => [id, score + (candidates?.get(id) ?? 0)]));
+  /** Returns the ids of the songs that match all `tokens`, without scoring any. */
+  private findCandidates(tokens: string[], options: SearchOptions): Set<string> {
+    let candidateIds: Set<string> | undefined;
+    for (const token of tokens) {
+      const matchingIds = new Set<string>();
+      const collectId = (catalogId: string, indexedToken: string): number => {
+        // No other token narrows a lone prefix, so further completions would only be discarded.
+        const isFull = tokens.length === 1 && matchingIds.size >= maxCandidateCount;
+        if (isFull && indexedToken !== token) return 0;
+        if (!candidateIds || candidateIds.has(catalogId)) matchingIds.add(catalogId);
+        return 0;
+      };
+      this.index.search(token, { ...options, boostDocument: collectId });
+      candidateIds = matchingIds;
+      if (candidateIds.size === 0) break;
+    }
+    return candidateIds ?? new Set();
   }
+
+  /** Keeps the shortest titles, so that "Love" survives among the thousands that contain it. */
+  private limitCandidates(catalogIds: Set<string>): Set<string> {
+    if (catalogIds.size <= maxCandidateCount) return catalogIds;
+    const songs = this.getSongs([...catalogIds]);
+    songs.sort((left, right) => left.title.length - right.title.length);
+    return new Set(songs.slice(0, maxCandidateCount).map((song) => song.catalogId));
+  }
+
+  private getSongs(catalogIds: string[]): Song[] {
+    return catalogIds.map((id) => this.songsById.get(id)).filter((song) => song !== undefined);
+  }
+}
+
+function getMaxTypoCount(token: string): number {
+  return token.length >= minFuzzyTokenLength ? 1 : 0;
 }
