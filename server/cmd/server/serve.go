@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"net"
 	"net/http"
+	"net/http/pprof"
 
 	"github.com/prometheus/client_golang/prometheus"
 	"github.com/prometheus/client_golang/prometheus/promhttp"
@@ -28,6 +29,8 @@ func runServer(ctx context.Context, settings config.Config, options app.Options)
 		}
 		metricsRouter := http.NewServeMux()
 		metricsRouter.Handle("GET /metrics", promhttp.Handler())
+		metricsRouter.HandleFunc("GET /debug/pprof/", pprof.Index)
+		metricsRouter.HandleFunc("GET /debug/pprof/profile", pprof.Profile)
 		options.Logger.Info("serving metrics", "address", metricsListener.Addr().String())
 		group.Go(func() error { return app.ServeHTTP(ctx, metricsListener, metricsRouter, options.Logger) })
 	}
