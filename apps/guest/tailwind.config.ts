@@ -16,12 +16,13 @@ export default {
   content: [`${import.meta.dirname}/src/**/!(*.test).{ts,tsx}`],
   future: { hoverOnlyWhenSupported: true },
   theme: {
+    // 360 and 900 px at the default font size. Larger text gets the narrower layout sooner.
+    screens: { xs: "22.5em", desktop: "56.25em" },
     extend: {
-      screens: { xs: "360px", desktop: "900px" },
       fontFamily: { sans: systemFonts, display: ["Bricolage Grotesque", ...systemFonts] },
       backgroundImage: {
         accent: `linear-gradient(${gradientAngleDegrees}deg, rgb(${primary}), rgb(var(--color-secondary)))`,
-        tint: `linear-gradient(rgb(${primary} / ${headerTint.opacity}), rgb(${primary} / 0) var(--tint-height, ${headerTint.height}px))`,
+        tint: `linear-gradient(rgb(${primary} / ${headerTint.opacity}), rgb(${primary} / 0) var(--tint-height, ${headerTint.height / 16}rem))`,
       },
       transitionTimingFunction: { spring: "cubic-bezier(0.34, 1.45, 0.64, 1)" },
       keyframes: {

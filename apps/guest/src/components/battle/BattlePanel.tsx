@@ -22,7 +22,7 @@ export function BattlePanel(): ReactElement {
             <BattleCountdown />
           </SectionHeading>
           {/* The covers shrink on a short screen, so that the vote buttons show without scrolling. */}
-          <div className="relative mt-2 grid grid-cols-2 gap-3 [--cover-size:clamp(3.75rem,100vh_-_36rem,9.25rem)] desktop:[--cover-size:13rem]">
+          <div className="relative mt-2 grid grid-cols-2 gap-3 [--cover-size:clamp(3.75rem,100vh_-_36rem,9.25rem)] desktop:[--cover-size:16.5rem]">
             <BattleCard battle={battle} trackId={battle.trackAId} />
             <BattleCard battle={battle} trackId={battle.trackBId} />
             <VersusBadge />

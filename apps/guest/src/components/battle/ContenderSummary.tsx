@@ -21,7 +21,7 @@ export function ContenderSummary({ contender }: { contender: Contender }): React
         >
           <Artwork
             artworkUrl={track.artworkUrl}
-            className="size-full scale-150 opacity-50 blur-xl"
+            className="size-full scale-150 opacity-50 blur-[1.5rem]"
           />
           <Artwork
             artworkUrl={track.artworkUrl}

@@ -20,7 +20,7 @@ export function RoomLayout(props: RoomLayoutProps): ReactElement {
       <div className="mx-auto max-w-xl px-gutter desktop:max-w-6xl desktop:px-10">
         <header className={summaryClass}>{header}</header>
         <main className="desktop:grid desktop:grid-cols-[22rem_minmax(0,1fr)] desktop:items-start desktop:gap-16">
-          <div className="desktop:sticky desktop:top-6">
+          <div className="desktop:sticky desktop:top-6 desktop:z-20">
             <div className={summaryClass}>{nowPlaying}</div>
             <div className="pb-safe pointer-events-none fixed inset-x-0 bottom-0 z-20 bg-gradient-to-t from-background from-[calc(100%-1.75rem)] px-gutter pt-6 desktop:static desktop:bg-none desktop:px-0">
               <div className="mx-auto flex max-w-[33.5rem] flex-col gap-2 text-detail *:pointer-events-auto desktop:flex-col-reverse">

@@ -11,7 +11,7 @@ const variantClasses = {
 };
 
 const sizeClasses = {
-  large: "min-h-button w-full gap-2 px-5 text-action",
+  large: "min-h-button w-full gap-2 px-5 py-2 text-action",
   small: "min-h-target gap-1 px-4 text-body",
   count: "h-target min-w-16 gap-0.5 px-2.5 text-body",
   icon: "size-target text-heading",
