@@ -11,6 +11,7 @@ import (
 	"io/fs"
 	"log/slog"
 	"net/http"
+	"sync"
 
 	"github.com/jonboulle/clockwork"
 	"github.com/prometheus/client_golang/prometheus"
@@ -20,7 +21,6 @@ import (
 	"auxpopuli/server/internal/guestpage"
 	"auxpopuli/server/internal/httpapi"
 	"auxpopuli/server/internal/jobs"
-	"auxpopuli/server/internal/protocol"
 	"auxpopuli/server/internal/realtime"
 	"auxpopuli/server/internal/redisbus"
 	"auxpopuli/server/internal/wire"
@@ -99,12 +99,15 @@ func (a *App) DeleteExpiredData(ctx context.Context) error {
 // Shutdown drains the rooms, closes their sockets with a reconnect code and stops the jobs.
 // Stop the HTTP server first: its own Shutdown ignores WebSockets.
 func (a *App) Shutdown(ctx context.Context) error {
-	var errs []error
-	if a.Hub != nil {
-		errs = append(errs, a.Hub.Shutdown(ctx))
-	}
+	// The jobs and the rooms stop concurrently, since each takes seconds if its service is down.
+	var stoppingJobs sync.WaitGroup
+	defer stoppingJobs.Wait()
 	if a.jobs != nil {
-		errs = append(errs, a.jobs.Stop(ctx))
+		stoppingJobs.Go(a.jobs.Stop)
+	}
+	var err error
+	if a.Hub != nil {
+		err = a.Hub.Shutdown(ctx)
 	}
 	if a.redisBus != nil {
 		a.redisBus.Close()
@@ -112,7 +115,7 @@ func (a *App) Shutdown(ctx context.Context) error {
 	if a.Accounts != nil {
 		a.Accounts.WaitForMail()
 	}
-	return errors.Join(errs...)
+	return err
 }
 
 func (a *App) startComponents(ctx context.Context, options Options) (err error) {
@@ -191,7 +194,7 @@ func (a *App) deleteOrphanedArtwork(ctx context.Context) error {
 	var errs []error
 	for _, roomID := range roomIDs {
 		err := a.Hub.CheckRoomOpen(ctx, roomID)
-		if err != nil && wire.GetErrorBody(err).Code == protocol.ErrorCodeRoomNotFound {
+		if wire.IsRoomNotFound(err) {
 			err = a.artwork.DeleteRoom(roomID)
 		}
 		errs = append(errs, err)

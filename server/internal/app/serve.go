@@ -16,14 +16,16 @@ const (
 	writeTimeout      = time.Minute
 	idleTimeout       = 2 * time.Minute
 	maxHeaderBytes    = 16 << 10
-	// Each of the two shutdown phases, HTTP requests and then rooms, has this timeout.
-	shutdownTimeout = 10 * time.Second
+	// Shutdown waits for the HTTP requests and then for the rooms. A room may need two transaction
+	// timeouts and a close handshake.
+	requestShutdownTimeout = 10 * time.Second
+	roomShutdownTimeout    = 18 * time.Second
 )
 
 // Run serves handler, which is or wraps a.Handler, until ctx is done, and then shuts a down.
 func (a *App) Run(ctx context.Context, listener net.Listener, handler http.Handler) error {
 	err := ServeHTTP(ctx, listener, handler, a.logger)
-	shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
+	shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), roomShutdownTimeout)
 	defer cancel()
 	return errors.Join(err, a.Shutdown(shutdownCtx))
 }
@@ -47,7 +49,7 @@ func ServeHTTP(ctx context.Context, listener net.Listener, handler http.Handler,
 		return fmt.Errorf("serve HTTP: address=%s: %w", listener.Addr(), err)
 	case <-ctx.Done():
 	}
-	shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
+	shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), requestShutdownTimeout)
 	defer cancel()
 	if err := server.Shutdown(shutdownCtx); err != nil {
 		logger.Warn("close unfinished requests", "address", listener.Addr().String(), "error", err)

@@ -91,23 +91,14 @@ func (r *Runner) ScheduleExpiry(expiresAt time.Time) {
 	})
 }
 
-// Stop ends the scan and the worker, and waits for them until ctx is done.
-func (r *Runner) Stop(ctx context.Context) error {
+// Stop ends the scan and the worker, and waits for them. It has no deadline, because asynq panics
+// if Options.Redis is closed before the worker has ended. Each Redis call has a timeout of its own.
+func (r *Runner) Stop() {
 	r.cancelScan()
-	stopped := make(chan struct{})
-	go func() {
-		defer close(stopped)
-		if r.server != nil {
-			r.server.Shutdown()
-		}
-		r.goroutines.Wait()
-	}()
-	select {
-	case <-stopped:
-		return nil
-	case <-ctx.Done():
-		return fmt.Errorf("stop jobs: %w", ctx.Err())
+	if r.server != nil {
+		r.server.Shutdown()
 	}
+	r.goroutines.Wait()
 }
 
 func (r *Runner) scanPeriodically(ctx context.Context) {
