@@ -23,7 +23,7 @@ const (
 	connectTimeout        = 5 * time.Second
 	maxConnectionIdleTime = 5 * time.Minute
 	// PostgreSQL releases the row locks of a frozen instance after this timeout.
-	idleTransactionTimeout = "3s"
+	frozenClientTimeout = "3s"
 )
 
 // Open connects to databaseURL with a pool of at most maxConnections.
@@ -34,7 +34,9 @@ func Open(ctx context.Context, databaseURL string, maxConnections int) (*gorm.DB
 		return nil, fmt.Errorf("parse database URL: %w", err)
 	}
 	config.ConnectTimeout = connectTimeout
-	config.RuntimeParams["idle_in_transaction_session_timeout"] = idleTransactionTimeout
+	config.RuntimeParams["idle_in_transaction_session_timeout"] = frozenClientTimeout
+	// A session that is blocked while it sends a large result is not idle.
+	config.RuntimeParams["tcp_user_timeout"] = frozenClientTimeout
 
 	pool := stdlib.OpenDB(*config)
 	pool.SetMaxOpenConns(maxConnections)

@@ -106,14 +106,29 @@ func writeBattle(tx *gorm.DB, _ string, writes room.Writes) error {
 	return upsertRows(tx, []battleRow{battleRow(*writes.Battle)})
 }
 
+// deleteVotesStatement looks up each key in a subquery, which always uses the whole primary key. A
+// new room is missing from the planner's statistics, so a join or an IN list can instead compare
+// every key with every vote of the room.
+const deleteVotesStatement = `
+	DELETE FROM votes WHERE ctid = ANY(ARRAY(
+		SELECT (
+			SELECT ctid FROM votes
+			WHERE (room_id, battle_id, track_id, guest_id) = (?, deleted.battle_id, deleted.track_id, deleted.guest_id)
+		)
+		FROM unnest(?::text[], ?::text[], ?::text[]) AS deleted (battle_id, track_id, guest_id)
+	))`
+
 func deleteVotes(tx *gorm.DB, roomID string, writes room.Writes) error {
-	for votes := range slices.Chunk(writes.DeletedVotes, maxRowsPerStatement) {
-		keys := convertRows(votes, func(vote room.Vote) []any { return []any{roomID, vote.BattleID, vote.TrackID, vote.GuestID} })
-		if err := tx.Where("(room_id, battle_id, track_id, guest_id) IN ?", keys).Delete(&voteRow{}).Error; err != nil {
-			return err
-		}
+	if len(writes.DeletedVotes) == 0 {
+		return nil
 	}
-	return nil
+	var battleIDs, trackIDs, guestIDs []string
+	for _, vote := range writes.DeletedVotes {
+		battleIDs = append(battleIDs, vote.BattleID)
+		trackIDs = append(trackIDs, vote.TrackID)
+		guestIDs = append(guestIDs, vote.GuestID)
+	}
+	return tx.Exec(deleteVotesStatement, roomID, toTextArray(battleIDs), toTextArray(trackIDs), toTextArray(guestIDs)).Error
 }
 
 func insertVotes(tx *gorm.DB, _ string, writes room.Writes) error {

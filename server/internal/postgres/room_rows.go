@@ -95,6 +95,7 @@ type battleRow struct {
 	TrackBID          string `gorm:"column:track_b_id"`
 	Status            room.BattleStatus
 	WinnerTrackID     string
+	IsProvisional     bool
 	ChampionGuestID   string
 	VotesA            int `gorm:"-"`
 	VotesB            int `gorm:"-"`

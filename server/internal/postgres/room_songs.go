@@ -25,7 +25,10 @@ func (s *RoomStore) SaveSongs(ctx context.Context, roomID string, songs []room.S
 			if lock.RowsAffected == 0 {
 				return realtime.ErrRoomNotFound
 			}
-			return upsertSongs(tx, roomID, songs)
+			if err := upsertSongs(tx, roomID, songs); err != nil {
+				return err
+			}
+			return evictExcessSongs(tx, roomID)
 		})
 	})
 }
@@ -68,5 +71,22 @@ func upsertSongs(db *gorm.DB, roomID string, songs []room.Song) error {
 	return insertRows(db, rows, clause.OnConflict{
 		Columns:   []clause.Column{{Name: "room_id"}, {Name: "catalog_id"}},
 		UpdateAll: true,
+		DoUpdates: clause.AssignmentColumns([]string{"saved_at"}),
 	})
+}
+
+// evictExcessSongs skips the rows that a concurrent SaveSongs has locked, so it never waits.
+func evictExcessSongs(tx *gorm.DB, roomID string) error {
+	var songCount int64
+	err := tx.Model(&roomSongRow{}).Where("room_id = ?", roomID).Count(&songCount).Error
+	if err != nil || songCount <= realtime.MaxRoomSongs {
+		return err
+	}
+	return tx.Exec(`
+		DELETE FROM room_songs WHERE room_id = @roomID AND catalog_id = ANY (ARRAY (
+			SELECT catalog_id FROM room_songs
+			WHERE room_id = @roomID AND catalog_id NOT IN (SELECT catalog_id FROM tracks WHERE room_id = @roomID)
+			ORDER BY saved_at LIMIT @excessCount FOR UPDATE SKIP LOCKED
+		))`,
+		map[string]any{"roomID": roomID, "excessCount": songCount - realtime.MaxRoomSongs}).Error
 }

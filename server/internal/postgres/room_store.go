@@ -14,7 +14,7 @@ import (
 )
 
 // roomQueryTimeout covers a query, or a transaction from BEGIN to COMMIT. It exceeds
-// idleTransactionTimeout, so that a transaction outlasts the row lock of a frozen instance.
+// frozenClientTimeout, so that a transaction outlasts the row lock of a frozen instance.
 const roomQueryTimeout = 4 * time.Second
 
 // errNoWrites makes GORM roll a transaction back.
