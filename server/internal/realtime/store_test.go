@@ -117,7 +117,7 @@ func (f storeFixture) buildFullWrites() room.Writes {
 		Tracks: []room.Track{{ID: "track-2", RoomID: f.room.ID, RequestedAt: startTime, Status: room.TrackBattling}},
 		Battle: &room.Battle{
 			ID: "battle-1", RoomID: f.room.ID, TrackAID: "track-1", TrackBID: "track-2",
-			Status: room.BattleDecided, WinnerTrackID: "track-2", ChampionGuestID: "guest-1",
+			Status: room.BattleDecided, WinnerTrackID: "track-2", IsProvisional: true, ChampionGuestID: "guest-1",
 		},
 		InsertedVotes: votes,
 		BlockedSongs:  []room.BlockedSong{{CatalogID: "z", Title: "Last", Artist: "Zed"}, {CatalogID: "a"}},

@@ -17,7 +17,8 @@ func (command Skip) apply(change *transition) error {
 		started = change.tracksByID[change.room.NextTrackID]
 	}
 	isOverride := started != nil && started.ID != change.room.NextTrackID
-	if change.battle.Status == BattleOpen && !isOverride && !change.hasQueuedSeed() {
+	isBattleDue := change.battle.Status == BattleOpen && !change.hasQueuedSeed()
+	if isBattleDue && !isOverride && change.battle.canBeDecided(command.Reason) {
 		change.decideBattle()
 	}
 
@@ -26,7 +27,7 @@ func (command Skip) apply(change *transition) error {
 	if started != nil {
 		change.startTrack(started)
 	}
-	if change.battle.Status == BattleOpen && isOverride {
+	if change.battle.Status == BattleOpen && (isOverride || isBattleDue) {
 		change.cancelBattle()
 	}
 	change.emitEvent(EventSkip)
@@ -57,6 +58,7 @@ func (change *transition) startTrack(track *trackEntry) {
 	track.PlayIndex = playedCount + 1
 	change.updateTrackList(track)
 	change.room.NowPlayingID = track.ID
+	change.hasStartedTrack = true
 	change.setPosition(0)
 
 	switch {

@@ -21,9 +21,25 @@ func (change *transition) decideBattle() {
 		}
 	}
 	change.battle.Status = BattleDecided
+	change.battle.IsProvisional = false
 	change.battle.WinnerTrackID = winner.ID
 	change.battle.ChampionGuestID = change.room.ChampionGuestID
 	change.emitEvent(EventBattleResult)
+}
+
+// canBeDecided reports whether an advance for reason decides the open battle. A 0-0 result is a
+// tie only if guests had time to vote, and otherwise the battle is rebuilt.
+func (battle Battle) canBeDecided(reason SkipReason) bool {
+	return battle.hasVotes() || (!battle.IsProvisional && reason != SkipUnplayable)
+}
+
+// resolveProvisionalBattle runs on a position report. It cancels a provisional battle without
+// votes if the position shows that it was too late to open one, and confirms any other.
+func (change *transition) resolveProvisionalBattle() {
+	if change.battle.IsProvisional && !change.battle.hasVotes() && change.hasReachedClosingPosition(change.room.PositionMs) {
+		change.cancelBattle()
+	}
+	change.battle.IsProvisional = false
 }
 
 // resetStreak ends the streak of guestID, and with it their title or their exclusion. It does
@@ -95,4 +111,8 @@ func (state *State) copyBattle() *Battle {
 
 func (battle Battle) hasTrack(trackID string) bool {
 	return trackID == battle.TrackAID || trackID == battle.TrackBID
+}
+
+func (battle Battle) hasVotes() bool {
+	return battle.VotesA+battle.VotesB > 0
 }

@@ -12,8 +12,7 @@ func (change *transition) openBattleIfDue() bool {
 	if room.Mode != ModeBattle || room.PendingMode != "" || room.NowPlayingID == "" || room.BattleID != "" {
 		return false
 	}
-	closingPositionMs := change.computeClosingPosition()
-	if closingPositionMs != NoClosingPosition && change.estimatePosition() >= closingPositionMs {
+	if change.hasReachedClosingPosition(change.estimatePosition()) {
 		return false
 	}
 	trackA, trackB := change.selectPair()
@@ -23,7 +22,14 @@ func (change *transition) openBattleIfDue() bool {
 	change.editTrack(trackA).Status = TrackBattling
 	change.editTrack(trackB).Status = TrackBattling
 	room.BattleID = change.GenerateID()
-	change.battle = Battle{ID: room.BattleID, RoomID: room.ID, TrackAID: trackA.ID, TrackBID: trackB.ID, Status: BattleOpen}
+	change.battle = Battle{
+		ID:            room.BattleID,
+		RoomID:        room.ID,
+		TrackAID:      trackA.ID,
+		TrackBID:      trackB.ID,
+		Status:        BattleOpen,
+		IsProvisional: change.hasStartedTrack,
+	}
 	if trackA.RequestedBy == room.ChampionGuestID || trackB.RequestedBy == room.ChampionGuestID {
 		change.battle.ChampionGuestID = room.ChampionGuestID
 	}
@@ -49,6 +55,11 @@ func (change *transition) selectPair() (*trackEntry, *trackEntry) {
 		return second, first
 	}
 	return first, second
+}
+
+func (state *State) hasReachedClosingPosition(positionMs int) bool {
+	closingPositionMs := state.computeClosingPosition()
+	return closingPositionMs != NoClosingPosition && positionMs >= closingPositionMs
 }
 
 func (state *State) computeClosingPosition() int {

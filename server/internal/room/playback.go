@@ -32,11 +32,12 @@ func (change *transition) applyPlayerReport(report PlayerReport, isPlaying bool,
 		change.editTrack(track).DurationMs = report.DurationMs
 	}
 	change.room.IsPlaying = isPlaying
+	if hasPosition {
+		change.resolveProvisionalBattle()
+	}
 	change.emitEvent(eventType)
 
-	closingPositionMs := change.battle.ClosingPositionMs
-	if hasPosition && change.battle.Status == BattleOpen &&
-		closingPositionMs != NoClosingPosition && change.room.PositionMs >= closingPositionMs {
+	if hasPosition && change.battle.Status == BattleOpen && change.hasReachedClosingPosition(change.room.PositionMs) {
 		change.decideBattle()
 	}
 	return nil

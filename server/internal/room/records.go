@@ -175,6 +175,9 @@ type Battle struct {
 	TrackBID      string
 	Status        BattleStatus
 	WinnerTrackID string
+	// IsProvisional is true if the battle opened as the current track started, until the phone
+	// reports that track's position. A phone that replays offline advances never does.
+	IsProvisional bool
 	// ChampionGuestID is the defending champion while the battle is open, and the resulting
 	// champion once it is decided.
 	ChampionGuestID   string

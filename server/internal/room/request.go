@@ -5,9 +5,9 @@ const (
 	RequestLimit = 3
 	// maxWaitingTracks is the number of queued and battling tracks allowed per room.
 	maxWaitingTracks = 1000
-	// maxGuestTrackRecords bounds one guest's tracks of every status, which requesting and
-	// withdrawing would let grow.
+	// These bound one requester's tracks of every status, which adding and removing would let grow.
 	maxGuestTrackRecords = 1000
+	maxHostTrackRecords  = 5000
 )
 
 func (command Request) apply(change *transition) error {
@@ -54,6 +54,9 @@ func (command Enqueue) apply(change *transition) error {
 	}
 	if code := change.getDuplicateRejection(song); code != "" {
 		return rejectSong(code, song)
+	}
+	if change.countTrackRecords(HostRequester) >= maxHostTrackRecords {
+		return reject(CodeQueueFull, "host has reached their track record limit=%d", maxHostTrackRecords)
 	}
 	return change.addTrack(Track{
 		Song:        song,

@@ -121,3 +121,16 @@ func TestRequestBoundsTrackRecordsPerGuest(t *testing.T) {
 	f.requireRejection(room.CodeQueueFull, asGuest("ann"), room.Request{Song: buildSong("a1")})
 	f.requireSongAccepted(buildSong("c1"))
 }
+
+func TestEnqueueBoundsTrackRecordsOfHost(t *testing.T) {
+	records := room.Records{Room: newIdleRoom(t, room.ModeVoting).getRoom()}
+	for sequence := 1; sequence <= 5000; sequence++ {
+		records.Tracks = append(records.Tracks, room.Track{
+			ID: fmt.Sprint(sequence), Sequence: sequence, RequestedBy: room.HostRequester, Status: room.TrackRemoved,
+		})
+	}
+	f := newIdleRoom(t, room.ModeVoting)
+	f.state = room.Restore(records)
+
+	f.requireRejection(room.CodeQueueFull, host, room.Enqueue{Song: buildSong("h1"), Kind: room.EnqueuePick})
+}

@@ -20,7 +20,7 @@ func (state *State) Apply(command Command, input Input) (Result, error) {
 // Authorize rejects an actor who lacks role, and a guest who is not active.
 func (state *State) Authorize(actor Actor, role Role) error {
 	if actor.Role != role {
-		return reject(CodeForbidden, "command requires role=%s, got role=%s", role, actor.Role)
+		return reject(CodeForbidden, "command is not allowed: expectedRole=%s actualRole=%s", role, actor.Role)
 	}
 	if role != RoleGuest {
 		return nil
@@ -49,6 +49,8 @@ type transition struct {
 	isBlockListChanged bool
 	// keptTracks left a canceled battle, and have the first claim on the one that replaces it.
 	keptTracks []*trackEntry
+	// hasStartedTrack makes a battle that opens in this transition provisional.
+	hasStartedTrack bool
 }
 
 func (state *State) beginTransition(input Input) *transition {
