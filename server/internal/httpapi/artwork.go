@@ -9,6 +9,7 @@ import (
 
 	"auxpopuli/server/internal/artwork"
 	"auxpopuli/server/internal/protocol"
+	"auxpopuli/server/internal/wire"
 )
 
 const imageFieldName = "image"
@@ -53,7 +54,7 @@ func (h *handlers) UploadArtwork(ctx context.Context, request protocol.UploadArt
 		return nil, err
 	}
 	// A room that ended during the upload was erased before the file existed.
-	if err := h.Hub.CheckRoomOpen(ctx, key.RoomID); isRoomNotFound(err) {
+	if err := h.Hub.CheckRoomOpen(ctx, key.RoomID); wire.IsRoomNotFound(err) {
 		return nil, errors.Join(err, h.Artwork.DeleteRoom(key.RoomID))
 	}
 	h.Hub.NotifyArtworkStored(key.RoomID, key.ArtworkID, key.Size)

@@ -51,7 +51,3 @@ func abortWithError(c *gin.Context, err error) {
 func abortWithInvalidRequest(c *gin.Context, _ error) {
 	abortWithError(c, wire.NewError(protocol.ErrorCodeInvalidRequest, "request body or parameter cannot be decoded"))
 }
-
-func isRoomNotFound(err error) bool {
-	return err != nil && wire.GetErrorBody(err).Code == protocol.ErrorCodeRoomNotFound
-}

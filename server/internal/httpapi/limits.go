@@ -10,6 +10,7 @@ import (
 
 	"auxpopuli/server/internal/ratelimit"
 	"auxpopuli/server/internal/room"
+	"auxpopuli/server/internal/wire"
 )
 
 const (
@@ -66,7 +67,7 @@ func (l limits) recordRoomLookup(address, typedCode string, err error) {
 	if err == nil {
 		l.roomCodes.RecordSuccess(address, normalizeRoomCode(typedCode))
 	}
-	if isRoomNotFound(err) {
+	if wire.IsRoomNotFound(err) {
 		l.roomCodes.RecordFailure(address, normalizeRoomCode(typedCode))
 	}
 }

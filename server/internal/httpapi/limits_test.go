@@ -11,6 +11,7 @@ import (
 
 	"auxpopuli/server/internal/app"
 	"auxpopuli/server/internal/protocol"
+	"auxpopuli/server/internal/room"
 	"auxpopuli/server/internal/sockettest"
 )
 
@@ -36,9 +37,28 @@ func limitToOneRegistration(options *app.Options) {
 
 func (s *testServer) exhaustRoomCodeGuesses() {
 	s.t.Helper()
-	for range 60 {
-		requireFailure(s.t, http.StatusNotFound, protocol.ErrorCodeRoomNotFound, s.sendJSON(http.MethodGet, "/rooms/"+unknownCode, "", nil))
+	for number := range 60 {
+		requireFailure(s.t, http.StatusNotFound, protocol.ErrorCodeRoomNotFound, s.previewWrongCode(number))
 	}
+}
+
+// previewWrongCode looks up a different well-formed code for each number below 1,024.
+func (s *testServer) previewWrongCode(number int) response {
+	code := room.EncodeCode([room.CodeLength]byte{byte(number % 32), byte(number / 32)})
+	return s.sendJSON(http.MethodGet, "/rooms/"+code, "", nil)
+}
+
+// startVenueParty returns a room for 150 guests that no request from venueAddress has used yet.
+// Later requests come from venueAddress.
+func startVenueParty(t *testing.T) (*testServer, party) {
+	t.Helper()
+	s := startServer(t, freezeClock, trustLoopbackProxy)
+	s.forwardedFor = mobileAddress
+	host := s.registerHost()
+	s.buyPass(host, time.Hour)
+	p := s.createRoom(host)
+	s.forwardedFor = venueAddress
+	return s, p
 }
 
 func requireRateLimited(t *testing.T, actual response) {
@@ -61,16 +81,45 @@ func TestGuesserCannotTellValidCodesFromInvalidOnes(t *testing.T) {
 }
 
 func TestGuesserDoesNotLockAVenueOutOfItsRoom(t *testing.T) {
-	s := startServer(t, freezeClock, trustLoopbackProxy)
-	s.forwardedFor = mobileAddress
-	p := s.startParty()
-	s.forwardedFor = venueAddress
+	s, p := startVenueParty(t)
 	s.joinRoom(p, "Maya")
 	s.exhaustRoomCodeGuesses()
 
 	actual := s.sendJSON(http.MethodPost, p.roomPath+"/join", "", object{"name": "Sam"})
 
 	requireSuccess(t, actual)
+}
+
+func TestGuestsWithYesterdaysRoomDoNotLockOutTheVenue(t *testing.T) {
+	s, p := startVenueParty(t)
+	for range 150 {
+		s.sendJSON(http.MethodGet, "/rooms/"+unknownCode, "", nil)
+	}
+	sockettest.Dial(t, sockettest.BuildURL(s.http.URL, unknownCode, "guest_yesterday", "")).WaitForClose()
+
+	actual := s.sendJSON(http.MethodPost, p.roomPath+"/join", "", object{"name": "Sam"})
+
+	requireSuccess(t, actual)
+}
+
+func TestMalformedCodesDoNotLockOutTheVenue(t *testing.T) {
+	s, p := startVenueParty(t)
+	for number := range 150 {
+		s.sendJSON(http.MethodGet, fmt.Sprint("/rooms/O", number), "", nil)
+	}
+
+	actual := s.sendJSON(http.MethodPost, p.roomPath+"/join", "", object{"name": "Sam"})
+
+	requireSuccess(t, actual)
+}
+
+func TestEveryGuestOfAVenueJoinsAfterMistypingTheCode(t *testing.T) {
+	s, p := startVenueParty(t)
+
+	for number := range 150 {
+		s.previewWrongCode(number)
+		requireSuccess(t, s.sendJSON(http.MethodPost, p.roomPath+"/join", "", object{"name": "Sam"}))
+	}
 }
 
 func TestLimitedAddressOpensASocketOnlyWithAValidToken(t *testing.T) {
@@ -89,11 +138,7 @@ func TestLimitedAddressOpensASocketOnlyWithAValidToken(t *testing.T) {
 }
 
 func TestFullRoomJoinsFromOneAddress(t *testing.T) {
-	s := startServer(t, freezeClock, trustLoopbackProxy)
-	host := s.registerHost()
-	s.buyPass(host, time.Hour)
-	p := s.createRoom(host)
-	s.forwardedFor = venueAddress
+	s, p := startVenueParty(t)
 
 	for index := range 150 {
 		requireSuccess(t, s.sendJSON(http.MethodPost, p.roomPath+"/join", "", object{"name": fmt.Sprint("Guest ", index)}))

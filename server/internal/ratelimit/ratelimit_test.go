@@ -68,3 +68,14 @@ func TestGuessLimiterDoesNotCountTheCodeOfAnEndedRoom(t *testing.T) {
 
 	require.True(t, limiter.IsAllowed("venue", "BBBBBB"))
 }
+
+func TestGuessLimiterCountsRepeatedCodeAgainAfterTenMinutes(t *testing.T) {
+	clock := clockwork.NewFakeClock()
+	limiter := ratelimit.NewGuessLimiter(ratelimit.Rate{Burst: 2, Interval: time.Hour}, clock)
+	limiter.RecordFailure("venue", "XXXXXX")
+	clock.Advance(10*time.Minute + time.Second)
+
+	limiter.RecordFailure("venue", "XXXXXX")
+
+	require.False(t, limiter.IsAllowed("venue", "AAAAAA"))
+}

@@ -36,3 +36,8 @@ func GetErrorBody(err error) protocol.ErrorBody {
 	}
 	return protocol.ErrorBody{Code: protocol.ErrorCodeUnavailable, Message: "storage is unavailable; the operation is safe to repeat"}
 }
+
+// IsRoomNotFound reports whether a client would receive err as `room_not_found`.
+func IsRoomNotFound(err error) bool {
+	return err != nil && GetErrorBody(err).Code == protocol.ErrorCodeRoomNotFound
+}
