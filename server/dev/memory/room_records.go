@@ -16,7 +16,8 @@ type storedRoom struct {
 	votes        map[room.Vote]struct{}
 	battle       *room.Battle
 	blockedSongs []room.BlockedSong
-	songs        map[string]room.Song
+	// songs is ordered from the least to the most recently saved.
+	songs []room.Song
 }
 
 func newStoredRoom() *storedRoom {
@@ -24,7 +25,6 @@ func newStoredRoom() *storedRoom {
 		guests: map[string]room.Guest{},
 		tracks: map[string]room.Track{},
 		votes:  map[room.Vote]struct{}{},
-		songs:  map[string]room.Song{},
 	}
 }
 

@@ -2,7 +2,6 @@ package memory
 
 import (
 	"context"
-	"maps"
 	"slices"
 
 	"auxpopuli/server/internal/realtime"
@@ -17,9 +16,13 @@ func (s *RoomStore) SaveSongs(_ context.Context, roomID string, songs []room.Son
 	if !exists {
 		return realtime.ErrRoomNotFound
 	}
+	isReplaced := map[string]bool{}
 	for _, song := range songs {
-		stored.songs[song.CatalogID] = song
+		isReplaced[song.CatalogID] = true
 	}
+	stored.songs = slices.DeleteFunc(stored.songs, func(song room.Song) bool { return isReplaced[song.CatalogID] })
+	stored.songs = append(stored.songs, songs...)
+	stored.evictExcessSongs()
 	return nil
 }
 
@@ -50,7 +53,24 @@ func (s *RoomStore) copySongs(roomID string) []room.Song {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
 	if stored, exists := s.rooms[roomID]; exists {
-		return slices.Collect(maps.Values(stored.songs))
+		return slices.Clone(stored.songs)
 	}
 	return nil
+}
+
+func (s *storedRoom) evictExcessSongs() {
+	hasTrack := map[string]bool{}
+	for _, track := range s.tracks {
+		hasTrack[track.CatalogID] = true
+	}
+	excessCount := len(s.songs) - realtime.MaxRoomSongs
+	var keptSongs []room.Song
+	for _, song := range s.songs {
+		if excessCount > 0 && !hasTrack[song.CatalogID] {
+			excessCount--
+		} else {
+			keptSongs = append(keptSongs, song)
+		}
+	}
+	s.songs = keptSongs
 }

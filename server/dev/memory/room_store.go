@@ -33,7 +33,7 @@ func (s *RoomStore) CreateRoom(_ context.Context, newRoom room.Room, tracks []ro
 	stored := newStoredRoom()
 	stored.commitWrites(room.Writes{Room: &newRoom, Tracks: tracks})
 	for _, track := range tracks {
-		stored.songs[track.CatalogID] = track.Song
+		stored.songs = append(stored.songs, track.Song)
 	}
 	s.rooms[newRoom.ID] = stored
 	return nil

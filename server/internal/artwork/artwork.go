@@ -63,7 +63,8 @@ func NewStore(directory string) (*Store, error) {
 	return &Store{directory: directory}, nil
 }
 
-// SaveImage checks the size and the content of an image, and stores it atomically.
+// SaveImage checks the size and the content of an image, and stores it atomically. It evicts the
+// room's oldest images beyond MaxRoomImages or MaxRoomBytes.
 func (s *Store) SaveImage(key Key, reader io.Reader) error {
 	path, err := s.getImagePath(key)
 	if err != nil {
@@ -82,6 +83,9 @@ func (s *Store) SaveImage(key Key, reader io.Reader) error {
 	}
 	if err := writeFileAtomically(path, content); err != nil {
 		return fmt.Errorf("save image: %w", err)
+	}
+	if err := evictExcessImages(filepath.Dir(path)); err != nil {
+		return fmt.Errorf("evict images: %w", err)
 	}
 	return nil
 }

@@ -15,6 +15,10 @@ var (
 	ErrSongNotFound = errors.New("song not found")
 )
 
+// MaxRoomSongs bounds the songs that a SongStore keeps per room. It exceeds the tracks that a
+// host may add, whose songs are never evicted.
+const MaxRoomSongs = 10_000
+
 // RoomSummary holds the fields that identify a room and never change.
 type RoomSummary struct {
 	ID        string
@@ -60,6 +64,7 @@ type Store interface {
 // SongStore keeps the songs that a room's host has reported. It does not delay UpdateRoom.
 type SongStore interface {
 	// SaveSongs inserts songs, or replaces those with the same CatalogID. The ids are distinct.
+	// Beyond MaxRoomSongs it evicts the least recently saved songs that no track has.
 	SaveSongs(ctx context.Context, roomID string, songs []room.Song) error
 	// FindSong and FindSongByArtwork return ErrSongNotFound, also for a missing room.
 	FindSong(ctx context.Context, roomID, catalogID string) (room.Song, error)

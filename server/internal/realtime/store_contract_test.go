@@ -3,6 +3,8 @@ package realtime_test
 import (
 	"context"
 	"errors"
+	"slices"
+	"strconv"
 	"sync"
 	"testing"
 	"time"
@@ -158,6 +160,24 @@ var storeContract = map[string]func(*testing.T, storeFixture){
 		require.NoError(t, f.SaveSongs(t.Context(), f.room.ID, expected))
 
 		assert.ElementsMatch(t, expected, must(f.ListSongs(t.Context(), f.room.ID)))
+	},
+	"evicts the least recently saved song that no track has": func(t *testing.T, f storeFixture) {
+		for _, catalogID := range []string{"saved again", "oldest", "saved again"} {
+			require.NoError(t, f.SaveSongs(t.Context(), f.room.ID, []room.Song{{CatalogID: catalogID}}))
+		}
+		newSongs := make([]room.Song, realtime.MaxRoomSongs-2)
+		for index := range newSongs {
+			newSongs[index].CatalogID = strconv.Itoa(index)
+		}
+
+		for songs := range slices.Chunk(newSongs, 500) {
+			require.NoError(t, f.SaveSongs(t.Context(), f.room.ID, songs))
+		}
+
+		_, err := f.FindSong(t.Context(), f.room.ID, "oldest")
+		assert.ErrorIs(t, err, realtime.ErrSongNotFound)
+		actualCount := len(must(f.ListSongs(t.Context(), f.room.ID)))
+		assert.Equal(t, realtime.MaxRoomSongs, actualCount)
 	},
 	"keeps songs apart by room": func(t *testing.T, f storeFixture) {
 		_, err := f.FindSong(t.Context(), "room-2", f.seed.CatalogID)
