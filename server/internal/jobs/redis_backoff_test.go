@@ -33,6 +33,8 @@ func TestWorkerBacksOffWhileRedisRefusesCommands(t *testing.T) {
 		t.Cleanup(func() { time.Sleep(time.Minute) })
 		limiter := &refusingLimiter{}
 		startRunner(t, &redis.Options{
+			// An IP address needs no DNS lookup, which cannot run under synctest. Dialer never uses it.
+			Addr:       "127.0.0.1:0",
 			Limiter:    limiter,
 			MaxRetries: -1,
 			Dialer:     func(context.Context, string, string) (net.Conn, error) { return nil, syscall.ECONNREFUSED },

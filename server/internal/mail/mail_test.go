@@ -45,9 +45,18 @@ func (s recordingSession) Data(reader io.Reader) error {
 func startSender(t *testing.T, config mail.Config) (*mail.Sender, chan []byte) {
 	t.Helper()
 	session := recordingSession{messages: make(chan []byte, 1)}
-	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return session, nil }))
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(t, err)
+	return connectSender(t, createServer(session), listener, config), session.messages
+}
+
+func createServer(session smtp.Session) *smtp.Server {
+	return smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return session, nil }))
+}
+
+// connectSender runs server on listener until the test ends, and returns a sender for it.
+func connectSender(t *testing.T, server *smtp.Server, listener net.Listener, config mail.Config) *mail.Sender {
+	t.Helper()
 	go func() { _ = server.Serve(listener) }()
 	t.Cleanup(func() { require.NoError(t, server.Close()) })
 
@@ -55,7 +64,7 @@ func startSender(t *testing.T, config mail.Config) (*mail.Sender, chan []byte) {
 	config.From = "Aux Populi <party@example.com>"
 	sender, err := mail.NewSender(config)
 	require.NoError(t, err)
-	return sender, session.messages
+	return sender
 }
 
 func TestSendMailDeliversSubjectAndBody(t *testing.T) {
