@@ -127,6 +127,17 @@ it("offers another song after the host removes the fallback track", async () => 
   expect(getOfferedIds(party)).toEqual([firstSongId, secondSongId]);
 });
 
+it("removes the queued fallback track when the host chooses another playlist", async () => {
+  const party = await startFallbackParty();
+  const track = buildTrack("fallback", { catalogId: firstSongId, isFallback: true });
+  party.server.commitChanges({ nextTrackId: track.id }, [track]);
+
+  party.phone.manager.defaultsStore.getState().setFallbackPlaylist(fakePlaylists[0]);
+  await advanceTime(5_000);
+
+  expect(party.server.getPayloads("remove")).toEqual([{ trackId: track.id }]);
+});
+
 it("moves on past an explicit song and a blocked song", async () => {
   const party = await startFallbackParty({
     rejections: { [firstSongId]: "song_explicit", [secondSongId]: "song_blocked" },

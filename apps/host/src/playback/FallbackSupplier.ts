@@ -30,6 +30,8 @@ export class FallbackSupplier {
   /** For each rejected `catalogId`, the time at which it may be offered again. */
   private excludedUntil = new Map<string, number>();
   private previousState: RoomState | null = null;
+  /** The source of the last song offered. Undefined if none was, or its track was replaced. */
+  private offeredPlaylistId: string | null | undefined;
   private isSupplying = false;
   private retryAt = 0;
 
@@ -39,6 +41,7 @@ export class FallbackSupplier {
   supplySong(state: RoomState, playlistId: string | null): void {
     if (this.isSupplying) return;
     this.applyChanges(state, playlistId);
+    this.removeTrackOfPreviousSource(state, playlistId);
     const { settings, nextTrackId } = state.room;
     if (!settings.isFallbackEnabled || nextTrackId !== null) {
       this.retryAt = 0;
@@ -66,8 +69,18 @@ export class FallbackSupplier {
     }
   }
 
+  private removeTrackOfPreviousSource(state: RoomState, playlistId: string | null): void {
+    const nextTrack = getNextTrack(state);
+    const hasSourceChanged = ![undefined, playlistId].includes(this.offeredPlaylistId);
+    if (!hasSourceChanged || !nextTrack?.isFallback) return;
+    this.offeredPlaylistId = undefined;
+    // If the removal fails, one more song of the previous source plays.
+    this.options.client.sendCommand("remove", { trackId: nextTrack.id }).catch(() => undefined);
+  }
+
   private async runAttempts(state: RoomState, playlistId: string | null): Promise<void> {
     this.isSupplying = true;
+    this.offeredPlaylistId = playlistId;
     const problem = await this.offerSongs(state, playlistId);
     // After a problem the source is loaded again, as the host may have edited the playlist.
     if (problem) this.songs = null;
