@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"github.com/redis/go-redis/v9"
+	"github.com/redis/go-redis/v9/maintnotifications"
 
 	"auxpopuli/server/internal/account"
 	"auxpopuli/server/internal/postgres"
@@ -40,6 +41,8 @@ func OpenStorage(ctx context.Context, databaseURL string, maxConnections int, re
 	redisOptions.DialerRetries = 1
 	redisOptions.DialTimeout = redisTimeout
 	redisOptions.ReadTimeout = redisTimeout
+	// This Redis Enterprise feature makes NewClient look up the address in DNS, even a socket path.
+	redisOptions.MaintNotificationsConfig = &maintnotifications.Config{Mode: maintnotifications.ModeDisabled}
 
 	db, err := postgres.Open(ctx, databaseURL, maxConnections)
 	if err != nil {
