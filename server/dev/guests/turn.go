@@ -42,7 +42,7 @@ func (g simulatedGuest) canRequest(snapshot protocol.Snapshot) bool {
 }
 
 func (g simulatedGuest) requestSong(c *connection) error {
-	ack, err := c.executeCommand("search", protocol.SearchPayload{Term: pickRandom(searchTerms)})
+	ack, err := c.executeCommand("search", protocol.SearchPayload{Term: selectRandomItem(searchTerms)})
 	if err != nil {
 		return err
 	}
@@ -50,7 +50,7 @@ func (g simulatedGuest) requestSong(c *connection) error {
 	if len(songs) == 0 {
 		return nil
 	}
-	song := pickRandom(songs)
+	song := selectRandomItem(songs)
 	if _, err := c.executeCommand("request", protocol.RequestPayload{CatalogID: song.CatalogID}); err != nil {
 		return err
 	}
@@ -65,7 +65,7 @@ func (g simulatedGuest) castVote(c *connection) error {
 	if len(candidates) == 0 {
 		return nil
 	}
-	track := pickRandom(candidates)
+	track := selectRandomItem(candidates)
 	vote := protocol.VotePayload{TrackID: track.ID, IsVoted: true, BattleID: c.snapshot.Room.BattleID}
 	if _, err := c.executeCommand("vote", vote); err != nil {
 		return err
@@ -84,6 +84,6 @@ func canVote(snapshot protocol.Snapshot, track protocol.Track) bool {
 		!track.IsSeed && !isFallback && !slices.Contains(snapshot.Viewer.VotedTrackIds, track.ID)
 }
 
-func pickRandom[Item any](items []Item) Item {
+func selectRandomItem[Item any](items []Item) Item {
 	return items[rand.N(len(items))]
 }

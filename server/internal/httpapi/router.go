@@ -21,7 +21,7 @@ import (
 	"auxpopuli/server/internal/realtime"
 )
 
-// Clients give up after 10 s, so an operation fails before that with a retryable error.
+// Clients time out after 10 s, so an operation fails before that with a retryable error.
 const operationTimeout = 8 * time.Second
 
 // Options holds the dependencies of the router.
@@ -124,15 +124,4 @@ func (h *handlers) serveAsset(c *gin.Context) {
 		return
 	}
 	abortWithError(c, errUnknownRoute)
-}
-
-func (h *handlers) CheckHealth(context.Context, protocol.CheckHealthRequestObject) (protocol.CheckHealthResponseObject, error) {
-	return protocol.CheckHealth200Response{}, nil
-}
-
-func (h *handlers) CheckReadiness(ctx context.Context, _ protocol.CheckReadinessRequestObject) (protocol.CheckReadinessResponseObject, error) {
-	if err := h.PingDatabase(ctx); err != nil {
-		return nil, err
-	}
-	return protocol.CheckReadiness200Response{}, nil
 }

@@ -31,11 +31,16 @@ func TestEveryPageRouteServesTheGuestPage(t *testing.T) {
 	}
 }
 
-func TestAssetIsServedAndAMissingOneIsNotFound(t *testing.T) {
-	s := startServer(t)
+func TestAssetIsServed(t *testing.T) {
+	actual := startServer(t).sendJSON(http.MethodGet, "/assets/app.js", "", nil)
 
-	require.Equal(t, http.StatusOK, s.sendJSON(http.MethodGet, "/assets/app.js", "", nil).status)
-	requireFailure(t, http.StatusNotFound, protocol.ErrorCodeNotFound, s.sendJSON(http.MethodGet, "/assets/old.js", "", nil))
+	require.Equal(t, http.StatusOK, actual.status)
+}
+
+func TestMissingAssetIsNotFound(t *testing.T) {
+	actual := startServer(t).sendJSON(http.MethodGet, "/assets/old.js", "", nil)
+
+	requireFailure(t, http.StatusNotFound, protocol.ErrorCodeNotFound, actual)
 }
 
 func TestMistypedAddressInABrowserLeadsToTheGuestPage(t *testing.T) {

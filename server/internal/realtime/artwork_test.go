@@ -54,12 +54,18 @@ func TestArtworkIsNotFoundAtOnceWhileTheHostIsOffline(t *testing.T) {
 	assert.Equal(t, protocol.ErrorCodeNotFound, getErrorCode(err))
 }
 
-func TestArtworkOfNoSongIsNeitherRequestedNorAccepted(t *testing.T) {
+func TestArtworkOfNoSongIsNotFound(t *testing.T) {
 	p := startParty(t, protocol.ModeVoting)
 
-	requestErr := <-p.startArtworkRequest("unknown", new(atomic.Bool))
-	uploadErr := p.hub.AuthorizeArtworkUpload(t.Context(), hostID, p.room.ID, "unknown")
+	err := <-p.startArtworkRequest("unknown", new(atomic.Bool))
 
-	assert.Equal(t, protocol.ErrorCodeNotFound, getErrorCode(requestErr))
-	assert.Equal(t, protocol.ErrorCodeNotFound, getErrorCode(uploadErr))
+	assert.Equal(t, protocol.ErrorCodeNotFound, getErrorCode(err))
+}
+
+func TestUploadOfArtworkOfNoSongIsRefused(t *testing.T) {
+	p := startParty(t, protocol.ModeVoting)
+
+	err := p.hub.AuthorizeArtworkUpload(t.Context(), hostID, p.room.ID, "unknown")
+
+	assert.Equal(t, protocol.ErrorCodeNotFound, getErrorCode(err))
 }

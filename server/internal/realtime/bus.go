@@ -7,7 +7,7 @@ import (
 	"auxpopuli/server/internal/room"
 )
 
-// Bus carries notifications to the other instances, at most once. The periodic checks make up
+// Bus carries notifications to the other instances, at most once. The periodic checks compensate
 // for a lost one, except that a relayed search or artwork request then times out.
 type Bus interface {
 	// Publish never blocks. The caller does not change the notification afterwards.

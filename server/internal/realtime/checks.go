@@ -60,7 +60,7 @@ func (h *Hub) startTicker(interval time.Duration, requests <-chan struct{}, chec
 }
 
 // checkRooms finds the commits and deletions whose notifications were lost, with one query for
-// all rooms. It also wakes each room, which then applies expiry and the presence timeouts.
+// all rooms. Its task also makes each room apply expiry and the presence timeouts.
 func (h *Hub) checkRooms() {
 	activeRooms := h.listActiveRooms()
 	if len(activeRooms) == 0 {

@@ -25,9 +25,9 @@ var (
 
 // ServeSocket handles GET /ws and returns once the socket is authenticated or refused. It always
 // responds by itself: browsers cannot read a refused handshake, so it upgrades and then closes
-// with a code. The error lets the caller count unknown rooms (`room_not_found`) and unknown
-// tokens (`unauthorized`). With isRateLimited both close with CloseCodeRateLimited, so that a
-// client learns nothing about a code, while a valid token from the same address still connects.
+// with a code. The error lets the caller count unknown rooms (`room_not_found`). With
+// isRateLimited every refusal closes with CloseCodeRateLimited, so that a client learns nothing
+// about a code, while a valid token from the same address still connects.
 func (h *Hub) ServeSocket(writer http.ResponseWriter, request *http.Request, isRateLimited bool) error {
 	conn, err := h.upgrader.Upgrade(writer, request)
 	if err != nil {

@@ -7,9 +7,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
-	"maps"
 	"net/http"
-	"slices"
 	"sync"
 	"time"
 
@@ -107,7 +105,7 @@ func NewHub(options Options) (*Hub, error) {
 	}
 	hub.lifetime, hub.endLifetime = context.WithCancel(context.Background())
 	hub.startPeriodicChecks()
-	hub.bus.Subscribe(hub.receiveNotification, func() { signal(hub.checkRequests) })
+	hub.bus.Subscribe(hub.receiveNotification, func() { sendSignal(hub.checkRequests) })
 	return hub, nil
 }
 
@@ -163,56 +161,8 @@ func (h *Hub) startGoroutine(work func()) bool {
 	return true
 }
 
-// activateRoom returns the room's goroutine, started if necessary. The room then stays active
-// for at least idleRoomTimeout, unless it ends.
-func (h *Hub) activateRoom(summary RoomSummary) (*activeRoom, error) {
-	h.mutex.Lock()
-	defer h.mutex.Unlock()
-	if h.lifetime.Err() != nil {
-		return nil, errShuttingDown
-	}
-	active := h.activeRooms[summary.ID]
-	if active == nil {
-		active = newActiveRoom(h, summary)
-		h.activeRooms[summary.ID] = active
-		h.goroutines.Go(active.run)
-	}
-	active.activatedAt = h.clock.Now()
-	return active, nil
-}
-
-// unloadIfIdle ends the goroutine of a room with no sockets that no request has used recently.
-func (h *Hub) unloadIfIdle(active *activeRoom) {
-	h.mutex.Lock()
-	defer h.mutex.Unlock()
-	if h.activeRooms[active.ID] == active && h.clock.Since(active.activatedAt) >= idleRoomTimeout {
-		delete(h.activeRooms, active.ID)
-		active.inbox.close(protocol.CloseCodeUnavailable)
-	}
-}
-
-func (h *Hub) removeActiveRoom(active *activeRoom) {
-	h.mutex.Lock()
-	defer h.mutex.Unlock()
-	if h.activeRooms[active.ID] == active {
-		delete(h.activeRooms, active.ID)
-	}
-}
-
-func (h *Hub) findActiveRoom(roomID string) *activeRoom {
-	h.mutex.Lock()
-	defer h.mutex.Unlock()
-	return h.activeRooms[roomID]
-}
-
-func (h *Hub) listActiveRooms() []*activeRoom {
-	h.mutex.Lock()
-	defer h.mutex.Unlock()
-	return slices.Collect(maps.Values(h.activeRooms))
-}
-
-// signal sends on a channel of capacity 1, unless a signal is already pending.
-func signal(channel chan<- struct{}) {
+// sendSignal sends on a channel of capacity 1, unless a signal is already pending.
+func sendSignal(channel chan<- struct{}) {
 	select {
 	case channel <- struct{}{}:
 	default:

@@ -55,7 +55,7 @@ func (i *inbox) push(next task) error {
 		return errInboxFull
 	}
 	i.tasks = append(i.tasks, next)
-	signal(i.changed)
+	sendSignal(i.changed)
 	return nil
 }
 
@@ -66,7 +66,7 @@ func (i *inbox) close(code protocol.CloseCode) {
 	defer i.mutex.Unlock()
 	if i.closeCode == 0 {
 		i.closeCode = code
-		signal(i.changed)
+		sendSignal(i.changed)
 	}
 }
 

@@ -18,7 +18,7 @@ var commandsByRole = map[protocol.Role][]string{
 }
 
 // buildValidPayloads returns, by command type, a payload that the right role may send in order.
-func buildValidPayloads(p *party, requester, bystander guest) map[string]any {
+func buildValidPayloads(p *party, requester, otherGuest guest) map[string]any {
 	ownTrackID, pickID := p.requestSong(requester, "own"), p.enqueuePick("pick")
 	p.searchSongs(requester, "found")
 	return map[string]any{
@@ -33,7 +33,7 @@ func buildValidPayloads(p *party, requester, bystander guest) map[string]any {
 		"skip":         payload{"endedTrackId": p.room.NowPlayingID, "reason": "skipped"},
 		"remove":       payload{"trackId": pickID},
 		"unblock":      payload{"catalogId": "pick"},
-		"kick":         payload{"guestId": bystander.id},
+		"kick":         payload{"guestId": otherGuest.id},
 		"modeChange":   payload{"mode": "jukebox"},
 		"settings":     payload{"isLocked": true},
 		"searchResult": payload{"searchId": "late", "songs": []protocol.Song{}},

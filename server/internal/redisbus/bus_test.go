@@ -47,14 +47,14 @@ func startBus(t *testing.T, options redis.Options) *subscriber {
 	return started
 }
 
-// subscribe returns once Redis has confirmed the subscription.
-func subscribe(t *testing.T, server *testredis.Server, databaseNumber int) *subscriber {
+// startSubscribedBus returns once Redis has confirmed the subscription.
+func startSubscribedBus(t *testing.T, server *testredis.Server, databaseNumber int) *subscriber {
 	started := startBus(t, redis.Options{Network: "unix", Addr: server.SocketPath, DB: databaseNumber})
-	receive(t, started.resynchronizations)
+	waitForValue(t, started.resynchronizations)
 	return started
 }
 
-func receive[Value any](t *testing.T, channel <-chan Value) Value {
+func waitForValue[Value any](t *testing.T, channel <-chan Value) Value {
 	t.Helper()
 	var value Value
 	select {
@@ -67,7 +67,7 @@ func receive[Value any](t *testing.T, channel <-chan Value) Value {
 
 func TestCommitArrivesUnchanged(t *testing.T) {
 	server := testredis.Start(t)
-	sender, receiver := subscribe(t, server, 0), subscribe(t, server, 0)
+	sender, receiver := startSubscribedBus(t, server, 0), startSubscribedBus(t, server, 0)
 	expected := realtime.Notification{RoomID: "r", Commit: &realtime.Commit{
 		Version: 2,
 		Frame:   []byte(`{"type":"settings"}`),
@@ -76,47 +76,47 @@ func TestCommitArrivesUnchanged(t *testing.T) {
 
 	sender.Publish(expected)
 
-	assert.Equal(t, expected, receive(t, receiver.notifications))
+	assert.Equal(t, expected, waitForValue(t, receiver.notifications))
 }
 
 func TestSenderDoesNotReceiveItsOwnNotification(t *testing.T) {
 	server := testredis.Start(t)
-	first, second := subscribe(t, server, 0), subscribe(t, server, 0)
+	first, second := startSubscribedBus(t, server, 0), startSubscribedBus(t, server, 0)
 	first.Publish(realtime.Notification{RoomID: "own"})
-	receive(t, second.notifications)
+	waitForValue(t, second.notifications)
 
 	second.Publish(realtime.Notification{RoomID: "remote"})
 
-	assert.Equal(t, "remote", receive(t, first.notifications).RoomID)
+	assert.Equal(t, "remote", waitForValue(t, first.notifications).RoomID)
 }
 
 func TestDatabaseNumberSeparatesDeployments(t *testing.T) {
 	server := testredis.Start(t)
-	stranger, sender, receiver := subscribe(t, server, 1), subscribe(t, server, 0), subscribe(t, server, 0)
-	stranger.Publish(realtime.Notification{RoomID: "other deployment"})
-	stranger.Close()
+	otherDeployment, sender, receiver := startSubscribedBus(t, server, 1), startSubscribedBus(t, server, 0), startSubscribedBus(t, server, 0)
+	otherDeployment.Publish(realtime.Notification{RoomID: "other deployment"})
+	otherDeployment.Close()
 
 	sender.Publish(realtime.Notification{RoomID: "same deployment"})
 
-	assert.Equal(t, "same deployment", receive(t, receiver.notifications).RoomID)
+	assert.Equal(t, "same deployment", waitForValue(t, receiver.notifications).RoomID)
 }
 
 func TestClosePublishesTheQueuedNotifications(t *testing.T) {
 	server := testredis.Start(t)
-	sender, receiver := subscribe(t, server, 0), subscribe(t, server, 0)
+	sender, receiver := startSubscribedBus(t, server, 0), startSubscribedBus(t, server, 0)
 
 	sender.Publish(realtime.Notification{RoomID: "last"})
 	sender.Close()
 
-	assert.Equal(t, "last", receive(t, receiver.notifications).RoomID)
+	assert.Equal(t, "last", waitForValue(t, receiver.notifications).RoomID)
 }
 
 func TestLostConnectionIsReportedAfterResubscribing(t *testing.T) {
-	bus := subscribe(t, testredis.Start(t), 0)
+	bus := startSubscribedBus(t, testredis.Start(t), 0)
 
 	require.NoError(t, bus.client.ClientKillByFilter(t.Context(), "TYPE", "pubsub").Err())
 
-	receive(t, bus.resynchronizations)
+	waitForValue(t, bus.resynchronizations)
 }
 
 func TestPublishAndCloseReturnWhileRedisNeverAnswers(t *testing.T) {
@@ -134,5 +134,5 @@ func TestPublishAndCloseReturnWhileRedisNeverAnswers(t *testing.T) {
 		bus.Close()
 	}()
 
-	receive(t, returned)
+	waitForValue(t, returned)
 }

@@ -44,7 +44,15 @@ func TestFallbackIsRejectedWhileRequestIsQueued(t *testing.T) {
 	f.requireRejection(room.CodeFallbackNotNeeded, host, buildFallback(buildSong("f1")))
 }
 
-func TestFallbackNeitherOutranksNorBattlesRequest(t *testing.T) {
+func TestFallbackDoesNotBattle(t *testing.T) {
+	f := newFallbackRoom(t, room.ModeBattle)
+
+	f.request("ann", "a1")
+
+	require.Empty(t, f.getRoom().BattleID)
+}
+
+func TestFallbackDoesNotOutrankRequest(t *testing.T) {
 	runInEveryMode(t, func(t *testing.T, mode room.Mode) {
 		f := newFallbackRoom(t, mode)
 

@@ -91,6 +91,13 @@ func TestJoinMakesNamesUnique(t *testing.T) {
 	}
 }
 
+func TestNameOfGuestWhoLeftStaysTaken(t *testing.T) {
+	f := newIdleRoom(t, room.ModeVoting, "ann")
+	f.mustApply(asGuest("ann"), room.Leave{})
+
+	require.Equal(t, "Ann 2", f.join("Ann").Name)
+}
+
 func FuzzJoinNormalizesName(fuzz *testing.F) {
 	for _, seed := range []string{
 		"Ann", " a\tb ", "\xff\x00", "\u202eabc", familyEmoji, "e\u0301\u0301", "\u2800", "Host",

@@ -61,6 +61,17 @@ func TestBattleOpeningCountsTimeSinceLastReport(t *testing.T) {
 	require.Empty(t, f.getRoom().BattleID)
 }
 
+func TestBattleOpeningDoesNotCountPausedTime(t *testing.T) {
+	f := newPlayingRoom(t, room.ModeBattle)
+	f.request("ann", "a1")
+	f.mustApply(host, room.Pause(f.buildReport(5000)))
+	f.advanceClock(time.Hour)
+
+	f.request("bob", "b1")
+
+	require.NotEmpty(t, f.getRoom().BattleID)
+}
+
 func TestBattleDoesNotOpenWhileIdle(t *testing.T) {
 	f := newIdleRoom(t, room.ModeBattle, "ann", "bob")
 	f.mustApply(host, room.Pause{})

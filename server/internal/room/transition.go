@@ -47,7 +47,7 @@ type transition struct {
 	previousGuests     map[*guestEntry]Guest
 	previousTracks     map[*trackEntry]Track
 	isBlockListChanged bool
-	// keptTracks left a canceled battle, and have the first claim on the one that replaces it.
+	// keptTracks left a canceled battle, and are paired first in the one that replaces it.
 	keptTracks []*trackEntry
 	// hasStartedTrack makes a battle that opens in this transition provisional.
 	hasStartedTrack bool
