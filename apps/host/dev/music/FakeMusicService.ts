@@ -46,6 +46,10 @@ export class FakeMusicService extends FakeLibrary implements MusicService {
     return Promise.resolve();
   }
 
+  closeMediaSession(): void {
+    // The fake has no lock screen.
+  }
+
   subscribeToPlayback(listener: PlaybackListener): () => void {
     return this.player.events.addListener(listener);
   }

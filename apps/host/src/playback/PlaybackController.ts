@@ -185,7 +185,7 @@ export class PlaybackController {
     this.unplayableTrackCount = 0;
     const state = this.getRoomState();
     this.isPaused = !state.room.isPlaying;
-    this.player.applyTarget(null, true, 0);
+    this.player.releasePlayback();
     this.preloader.preloadTracks([]);
 
     const track = getCurrentTrack(state);

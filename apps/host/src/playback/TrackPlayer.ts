@@ -31,6 +31,8 @@ export class TrackPlayer {
 
   /** Whether `resumePlayback` can continue `track`. */
   private isLoaded = false;
+  /** Whether the pause in effect came from the player, and not from `applyTarget`. */
+  private isPausedByPlayer = false;
   private retryCount = 0;
   /** The start timeout or the retry delay. At most one of them is pending. */
   private timer: ReturnType<typeof setTimeout> | undefined;
@@ -62,9 +64,15 @@ export class TrackPlayer {
     this.reloadTrack();
   }
 
+  /** Stops the track and gives up the lock screen. `applyTarget` can start another later. */
+  releasePlayback(): void {
+    this.applyTarget(null, true, 0);
+    this.music.closeMediaSession();
+  }
+
   close(): void {
     this.unsubscribe();
-    this.applyTarget(null, true, 0);
+    this.releasePlayback();
   }
 
   private selectTrack(track: Track | null, startPositionMs: number): void {
@@ -111,6 +119,8 @@ export class TrackPlayer {
       if (event.code === "unplayable") this.listener.onTrackFinished("unplayable");
       else if (this.state !== "paused") this.failTrack(event.code);
     } else if (event.type === "ended") {
+      // iOS can report the stop at the end of a stream of unknown duration as a pause.
+      if (this.isPausedByPlayer) this.listener.onPausedChange(false);
       this.listener.onTrackFinished("ended");
     } else {
       this.positionMs = Math.round(event.positionMs);
@@ -124,7 +134,9 @@ export class TrackPlayer {
   private applyProgressEvent(type: "playing" | "paused" | "position"): void {
     if (type === "position" && this.state === "paused") return;
     if (type === "paused") {
+      const isPausedByPlayer = this.isPausedByPlayer || this.state !== "paused";
       this.enterState("paused");
+      this.isPausedByPlayer = isPausedByPlayer;
     } else {
       this.enterState("playing");
       this.isLoaded = true;
@@ -154,6 +166,7 @@ export class TrackPlayer {
   private enterState(state: "stopped" | "playing" | "paused"): void {
     clearTimeout(this.timer);
     this.state = state;
+    this.isPausedByPlayer = false;
     this.failure = null;
     this.retryCount = 0;
   }

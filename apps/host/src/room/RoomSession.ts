@@ -68,7 +68,7 @@ export class RoomSession {
     const timer = setInterval(() => this.handleTick(), tickIntervalMs);
     this.stopFunctions = [
       () => clearInterval(timer),
-      // Android suspends timers in the background, where the player's events keep arriving.
+      // The player's events also arrive where timers are suspended in the background.
       music.subscribeToPlayback(() => this.checkDeadlines()),
       client.store.subscribe((state, previous) => this.handleRoomChange(state, previous)),
     ];

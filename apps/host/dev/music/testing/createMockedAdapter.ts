@@ -1,5 +1,6 @@
 import { SubsonicMusicService } from "../../../src/services/music/subsonic/SubsonicMusicService";
 import { MemorySecureStorage } from "../../testing/MemorySecureStorage";
+import { FakeBackgroundPlayback } from "./FakeBackgroundPlayback";
 import { MockSubsonicServer } from "./MockSubsonicServer";
 import { ScriptedAudioOutput } from "./ScriptedAudioOutput";
 
@@ -7,6 +8,7 @@ export interface MockedAdapter {
   music: SubsonicMusicService;
   server: MockSubsonicServer;
   output: ScriptedAudioOutput;
+  backgroundPlayback: FakeBackgroundPlayback;
   secureStorage: MemorySecureStorage;
   /** The URL and file name of every download. */
   downloads: { url: string; fileName: string }[];
@@ -19,10 +21,12 @@ export function createMockedAdapter(
 ): MockedAdapter {
   globalThis.fetch = server.fetch;
   const output = new ScriptedAudioOutput();
+  const backgroundPlayback = new FakeBackgroundPlayback();
   const downloads: MockedAdapter["downloads"] = [];
   const music = new SubsonicMusicService({
     secureStorage,
     createAudioOutput: () => Promise.resolve(output),
+    backgroundPlayback,
     createSalt: () => "test-salt",
     songFiles: {
       downloadFile(url, fileName) {
@@ -33,5 +37,5 @@ export function createMockedAdapter(
       deleteAllFiles: () => undefined,
     },
   });
-  return { music, server, output, secureStorage, downloads };
+  return { music, server, output, backgroundPlayback, secureStorage, downloads };
 }

@@ -118,8 +118,10 @@ export interface MusicService {
   pause(): Promise<void>;
   /** Continues a paused song. After `ended`, `error` or `stopPlayback`, call `play` instead. */
   resumePlayback(): Promise<void>;
-  /** Unloads the song and clears the lock screen, with no event. */
+  /** Unloads the song, with no event. The lock screen's controls stay for the next song. */
   stopPlayback(): Promise<void>;
+  /** Removes the lock screen's controls once no song will follow. Safe to call at any rate. */
+  closeMediaSession(): void;
   /** Returns the function that unsubscribes. */
   subscribeToPlayback(listener: PlaybackListener): () => void;
   /**

@@ -4,6 +4,7 @@ import type { SecureStorage } from "../SecureStorage";
 import type { MusicService } from "./MusicService";
 import { createDeviceAudioOutput } from "./player/createDeviceAudioOutput";
 import { deviceSongFiles } from "./player/deviceSongFiles";
+import { loadBackgroundPlayback } from "./player/loadBackgroundPlayback";
 import type { SongFileStore } from "./player/SongCache";
 import { SubsonicMusicService } from "./subsonic/SubsonicMusicService";
 
@@ -16,6 +17,7 @@ export function createSubsonicMusicService(
     secureStorage,
     songFiles,
     createAudioOutput: createDeviceAudioOutput,
+    backgroundPlayback: loadBackgroundPlayback(),
     createSalt: randomUUID,
   });
 }

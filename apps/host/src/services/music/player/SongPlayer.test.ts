@@ -174,9 +174,10 @@ describe("lock screen", () => {
     expect(output.shouldPlay).toBe(false);
   });
 
-  it("is cleared by a stop, with no event", async () => {
+  it("is cleared with the media session, with no event", async () => {
     await playUntil("a", 60);
     player.stopSong();
+    player.closeMediaSession();
     output.emitStatus();
     expect([output.lockScreenMetadata, output.shouldPlay, events]).toEqual([undefined, false, []]);
   });

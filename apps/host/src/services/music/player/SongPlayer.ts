@@ -3,6 +3,8 @@ import type { AudioMetadata } from "expo-audio";
 import { getMusicErrorCode } from "../MusicError";
 import type { PlaybackErrorCode, PlayOptions } from "../MusicService";
 import type { AudioOutput, AudioOutputStatus } from "./AudioOutput";
+import type { BackgroundPlayback } from "./BackgroundPlayback";
+import { MediaSession } from "./MediaSession";
 import { PlaybackEmitter } from "./PlaybackEmitter";
 
 const staleStatusToleranceSeconds = 2;
@@ -31,6 +33,8 @@ interface CurrentSong {
   catalogId: string;
   options: PlayOptions;
   sourceKind: SourceKind;
+  /** The URI that the output last received. */
+  uri?: string;
   /** Statuses are ignored while `resolving` the source and while `seeking`. */
   phase: "resolving" | "loading" | "seeking" | "starting" | "started";
   positionMs: number;
@@ -45,14 +49,17 @@ export class SongPlayer {
   readonly events = new PlaybackEmitter();
   private outputCreation: Promise<void> | null = null;
   private output: AudioOutput | null = null;
+  private mediaSession: MediaSession | null = null;
   private song: CurrentSong | null = null;
-  private isOnLockScreen = false;
 
   /** `createOutput` is called on the first song, so that launching silences no other app. */
   constructor(
     private readonly createOutput: () => Promise<AudioOutput>,
     private readonly sources: SongSources,
-  ) {}
+    private readonly backgroundPlayback?: BackgroundPlayback,
+  ) {
+    backgroundPlayback?.addDisconnectionListener(() => this.handleDisconnection());
+  }
 
   playSong(catalogId: string, options: PlayOptions): Promise<void> {
     this.output?.pause();
@@ -84,8 +91,11 @@ export class SongPlayer {
   stopSong(): void {
     this.song = null;
     this.output?.pause();
-    if (this.isOnLockScreen) this.output?.setActiveForLockScreen(false);
-    this.isOnLockScreen = false;
+    this.mediaSession?.showIdleState();
+  }
+
+  closeMediaSession(): void {
+    this.mediaSession?.close();
   }
 
   private async loadSong(song: CurrentSong): Promise<void> {
@@ -96,8 +106,9 @@ export class SongPlayer {
         this.outputCreation,
       ]);
       if (song !== this.song) return;
+      song.uri = source.uri;
       this.output?.replace({ uri: source.uri });
-      this.showOnLockScreen({ ...source.metadata, ...song.options.metadata });
+      this.mediaSession?.showSong({ ...source.metadata, ...song.options.metadata });
       song.phase = song.positionMs > 0 ? "loading" : "starting";
       if (song.phase === "starting") this.startOutput(song);
     } catch (error) {
@@ -108,6 +119,7 @@ export class SongPlayer {
   private async openOutput(): Promise<void> {
     try {
       this.output = await this.createOutput();
+      this.mediaSession = new MediaSession(this.output, this.backgroundPlayback);
       this.output.addListener("playbackStatusUpdate", (status) => this.handleStatus(status));
     } finally {
       // The next song tries again after a failure.
@@ -115,10 +127,13 @@ export class SongPlayer {
     }
   }
 
-  private showOnLockScreen(metadata: AudioMetadata): void {
-    if (this.isOnLockScreen) this.output?.updateLockScreenMetadata(metadata);
-    else this.output?.setActiveForLockScreen(true, metadata);
-    this.isOnLockScreen = true;
+  // The output reports no pause of a song that is loading or buffering, so it is emitted here.
+  private handleDisconnection(): void {
+    const { song } = this;
+    if (!song?.shouldPlay) return;
+    this.pauseSong();
+    song.isAudible = false;
+    this.events.emitProgress("paused", song);
   }
 
   private startOutput(song: CurrentSong): void {
@@ -183,20 +198,29 @@ export class SongPlayer {
    * only if it fails twice at one position while the library responds.
    */
   private async recoverSong(song: CurrentSong): Promise<void> {
-    const previousFailureMs = song.failurePositionMs;
-    song.failurePositionMs = song.positionMs;
-    song.sourceKind = song.phase === "started" ? "stream" : "transcoded";
+    const nextSourceKind = song.phase === "started" ? "stream" : "transcoded";
     song.phase = "resolving";
     song.isAudible = false;
     this.output?.pause();
     try {
+      if (await this.hasDownloadFinished(song)) return await this.loadSong(song);
       await this.sources.checkSong(song.catalogId);
     } catch (error) {
       return this.failSong(song, toPlaybackErrorCode(error));
     }
+    const previousFailureMs = song.failurePositionMs;
+    song.failurePositionMs = song.positionMs;
+    song.sourceKind = nextSourceKind;
     if (previousFailureMs === undefined) return this.loadSong(song);
     const hasAdvanced = song.positionMs - previousFailureMs > minRecoveredPlayMs;
     this.failSong(song, hasAdvanced ? "network" : "unplayable");
+  }
+
+  /** Whether `song` began as a stream and is on the device now, where it needs no network. */
+  private async hasDownloadFinished(song: CurrentSong): Promise<boolean> {
+    if (song.sourceKind !== "preferred") return false;
+    const { uri } = await this.sources.getSource(song.catalogId, "preferred");
+    return uri !== song.uri;
   }
 
   private failSong(song: CurrentSong, code: PlaybackErrorCode): void {

@@ -13,6 +13,7 @@ import type {
   PlayOptions,
 } from "../MusicService";
 import type { AudioOutput } from "../player/AudioOutput";
+import type { BackgroundPlayback } from "../player/BackgroundPlayback";
 import { SongCache, type SongFileStore } from "../player/SongCache";
 import { SongPlayer, type SongSource, type SourceKind } from "../player/SongPlayer";
 import { signIn, type SubsonicCredentials } from "./signIn";
@@ -24,6 +25,7 @@ export interface SubsonicDependencies {
   secureStorage: SecureStorage;
   songFiles: SongFileStore;
   createAudioOutput: () => Promise<AudioOutput>;
+  backgroundPlayback?: BackgroundPlayback;
   createSalt: () => string;
 }
 
@@ -39,10 +41,14 @@ export class SubsonicMusicService implements MusicService {
     this.cache = new SongCache(dependencies.songFiles, async (catalogId) =>
       (await this.getLibrary()).getDownload(catalogId),
     );
-    this.player = new SongPlayer(dependencies.createAudioOutput, {
-      getSource: (catalogId, kind) => this.getSource(catalogId, kind),
-      checkSong: (catalogId) => this.checkSong(catalogId),
-    });
+    this.player = new SongPlayer(
+      dependencies.createAudioOutput,
+      {
+        getSource: (catalogId, kind) => this.getSource(catalogId, kind),
+        checkSong: (catalogId) => this.checkSong(catalogId),
+      },
+      dependencies.backgroundPlayback,
+    );
   }
 
   async permission(): Promise<MusicPermission> {
@@ -141,6 +147,10 @@ export class SubsonicMusicService implements MusicService {
 
   stopPlayback(): Promise<void> {
     return Promise.resolve(this.player.stopSong());
+  }
+
+  closeMediaSession(): void {
+    this.player.closeMediaSession();
   }
 
   subscribeToPlayback(listener: PlaybackListener): () => void {
