@@ -54,4 +54,3 @@ func TestSimultaneousVotesOfAFullRoomDisconnectNobody(t *testing.T) {
 	p.requireConsistency(votes...)
 	waitForMetric(t, instance, guestConnectionsSeries, fullRoomGuestCount)
 }
-

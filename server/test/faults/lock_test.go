@@ -10,23 +10,22 @@ import (
 	"auxpopuli/server/internal/protocol"
 )
 
-// rowLock is a transaction of the test. It occupies deployment.db's only connection until release.
-type rowLock struct {
+// heldLock is a transaction of the test. It occupies deployment.db's only connection until release.
+type heldLock struct {
 	t  *testing.T
 	tx *gorm.DB
 }
 
-// lockRows locks the rows of source, which is what follows FROM.
-func (d *deployment) lockRows(source string, values ...any) rowLock {
+func (d *deployment) acquireLock(statement string, values ...any) heldLock {
 	d.t.Helper()
 	tx := d.db.WithContext(d.t.Context()).Begin()
 	require.NoError(d.t, tx.Exec("SET LOCAL idle_in_transaction_session_timeout = 0").Error)
-	require.NoError(d.t, tx.Exec("SELECT FROM "+source+" FOR NO KEY UPDATE", values...).Error)
-	return rowLock{t: d.t, tx: tx}
+	require.NoError(d.t, tx.Exec(statement, values...).Error)
+	return heldLock{t: d.t, tx: tx}
 }
 
 // waitForBlockedSessions waits until sessionCount sessions of the database wait for any lock.
-func (l rowLock) waitForBlockedSessions(sessionCount int) {
+func (l heldLock) waitForBlockedSessions(sessionCount int) {
 	l.t.Helper()
 	const query = "SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
 	waitUntil(l.t, func(c *assert.CollectT) {
@@ -38,15 +37,15 @@ func (l rowLock) waitForBlockedSessions(sessionCount int) {
 	})
 }
 
-func (l rowLock) release() {
+func (l heldLock) release() {
 	l.t.Helper()
 	require.NoError(l.t, l.tx.Rollback().Error)
 }
 
 // blockInTransaction locks the room, sends blocked, and returns once an instance waits for the lock.
-func (p *party) blockInTransaction(blocked command) rowLock {
+func (p *party) blockInTransaction(blocked command) heldLock {
 	p.t.Helper()
-	lock := p.lockRows("rooms")
+	lock := p.acquireLock("SELECT FROM rooms FOR NO KEY UPDATE")
 	blocked.send()
 	blocked.sender.waitUntilQueued()
 	lock.waitForBlockedSessions(1)
@@ -60,7 +59,7 @@ func TestEndRoomDoesNotDeadlockWithASearchResult(t *testing.T) {
 	p := d.startParty(instance, 1)
 	first, second := p.searchSong(p.guests[0]), p.searchSong(p.guests[0])
 	// The result's transaction locks the first song and then waits for the second.
-	lock := d.lockRows("room_songs WHERE catalog_id = ?", second.CatalogID)
+	lock := d.acquireLock("SELECT FROM room_songs WHERE catalog_id = ? FOR UPDATE", second.CatalogID)
 	songs := []protocol.Song{first, second, p.buildSong()}
 	save := p.host.buildCommand("searchResult", protocol.SearchResultPayload{SearchID: "late", Songs: songs})
 	save.send()

@@ -115,6 +115,26 @@ func TestFailureLogsHoldNoTokenEmailGuestNameOrSearchTerm(t *testing.T) {
 	}
 }
 
+// The failed transaction has changed the cached room, in which the repeat would have no effect.
+func TestVoteRepeatedAfterConnectionLossInsideItsTransactionIsStored(t *testing.T) {
+	t.Parallel()
+	d := createDeployment(t)
+	postgresProxy := d.startPostgresProxy()
+	p := d.startParty(d.startInstance(postgresProxy.setting), 2)
+	vote := p.buildVoteRound()[0]
+	lock := d.acquireLock("LOCK TABLE votes IN SHARE MODE")
+	vote.send()
+	lock.waitForBlockedSessions(1)
+	postgresProxy.refuseConnections()
+	require.Equal(t, protocol.ErrorCodeUnavailable, vote.waitForResult())
+	lock.release()
+	postgresProxy.restore()
+
+	vote.executeWithRetry()
+
+	p.requireConsistency(vote)
+}
+
 func TestRequestRepeatedAfterLostCommitReplyAddsOneTrack(t *testing.T) {
 	t.Parallel()
 	for name, shouldClose := range map[string]bool{"connection closes": true, "connection stays open": false} {
