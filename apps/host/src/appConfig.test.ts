@@ -38,7 +38,12 @@ describe("the native config", () => {
   });
 
   it("allows plain HTTP to a library on the local network", () => {
-    expect(ios.infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsLocalNetworking: true });
+    const exception = { NSIncludesSubdomains: true, NSExceptionAllowsInsecureHTTPLoads: true };
+
+    expect(ios.infoPlist.NSAppTransportSecurity).toEqual({
+      NSAllowsLocalNetworking: true,
+      NSExceptionDomains: { lan: exception, internal: exception, "home.arpa": exception },
+    });
     expect(ios.infoPlist.NSLocalNetworkUsageDescription).toContain("music library");
     expect(application.$["android:usesCleartextTraffic"]).toBe("true");
   });
