@@ -1,6 +1,7 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove, type NavigationAction } from "expo-router/react-navigation";
 import { useState, type ReactElement } from "react";
+import { Keyboard } from "react-native";
 
 import { ConfirmationSheet } from "~/components/shared";
 
@@ -9,6 +10,8 @@ export function DiscardSheet({ hasUnsavedInput }: { hasUnsavedInput: boolean }):
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasUnsavedInput, ({ data: { action } }) => {
+    // The keyboard would cover the sheet.
+    Keyboard.dismiss();
     if (action.type === "GO_BACK" || action.type === "POP") setBlockedAction(action);
     else navigation.dispatch(action);
   });

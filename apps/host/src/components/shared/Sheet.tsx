@@ -37,7 +37,12 @@ export function Sheet({
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       {/* A modal is mounted outside the view that holds the theme's variables. */}
       <ThemeProvider themeName={themeName}>
-        <View className="flex-1 justify-end bg-black/60" onAccessibilityEscape={onClose}>
+        {/* A collapsed view loses its children, from which the escape gesture bubbles. */}
+        <View
+          collapsable={false}
+          className="flex-1 justify-end bg-black/60"
+          onAccessibilityEscape={onClose}
+        >
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
           <Animated.View entering={FadeInDown.duration(200)} style={{ maxHeight: "88%" }}>
             <Gradient

@@ -67,5 +67,8 @@ const toastConfig: ToastConfig = {
 
 /** Mount once, as the last child of the root `ThemeProvider`. */
 export function ToastHost(): ReactElement {
-  return <Toast config={toastConfig} position="bottom" bottomOffset={bottomOffset} />;
+  // Without `type`, the library mounts its own empty toast until the first message.
+  return (
+    <Toast config={toastConfig} type="message" position="bottom" bottomOffset={bottomOffset} />
+  );
 }
