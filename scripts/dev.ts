@@ -50,7 +50,9 @@ function startClients(): void {
   const getBinary = (name: string): string =>
     path.join(rootDirectory, "node_modules", ".bin", name);
   superviseChild(
-    spawn(getBinary("vite"), ["build", "--watch", "--logLevel", "warn"], {
+    spawn(getBinary("vite"), ["build", "--watch", "--configLoader=native", "--logLevel=warn"], {
+      // vite.config.ts imports the TypeScript source of the theme, which Node cannot load itself.
+      env: { ...process.env, NODE_OPTIONS: "--import=tsx" },
       cwd: path.join(rootDirectory, "apps", "guest"),
       stdio: ["ignore", "inherit", "inherit"],
     }),
