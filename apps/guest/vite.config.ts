@@ -20,7 +20,8 @@ export default defineConfig({
   build: {
     outDir: "../../server/internal/guestpage/dist",
     emptyOutDir: true,
-    target: ["safari14", "ios14", "chrome88", "firefox85"],
+    // The first versions with `gap` in flex layouts.
+    target: ["safari14.1", "ios14.5", "chrome88", "firefox85"],
     // The Content-Security-Policy allows no data: font.
     assetsInlineLimit: 0,
   },

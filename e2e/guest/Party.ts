@@ -9,21 +9,13 @@ import type { SocketHost, SocketHostOptions } from "../support/SocketHost";
 
 /** A room with a socket host, to which tests add socket guests and browsers. */
 export class Party {
-  private readonly guests = new Map<string, SocketGuest>();
-
   constructor(
     readonly server: DevServer,
     readonly host: SocketHost,
     readonly openPage: (options?: BrowserContextOptions) => Promise<Page>,
-    private readonly joinSocketGuest: (code: string, name: string) => Promise<SocketGuest>,
+    /** Returns the socket guest with this name, who joins on the first call. */
+    readonly getGuest: (name: string) => Promise<SocketGuest>,
   ) {}
-
-  /** Returns the socket guest with this name, who joins on the first call. */
-  async getGuest(name: string): Promise<SocketGuest> {
-    const guest = this.guests.get(name) ?? (await this.joinSocketGuest(this.host.code, name));
-    this.guests.set(name, guest);
-    return guest;
-  }
 
   /** Requests each `[name, song]` in order. A song is a title or a catalog id. */
   async requestSongs(...requests: [name: string, song: string][]): Promise<void> {
@@ -55,16 +47,25 @@ export class Party {
     await page.getByRole("region", { name: "Now playing" }).waitFor();
     return page;
   }
+
+  /** Opens the poster with its print styles, on a viewport the size of A4 at 96 dpi. */
+  async openPrintedPoster(): Promise<Page> {
+    const page = await this.openPage({ viewport: { width: 794, height: 1123 } });
+    await page.goto(`/r/${this.host.code}/poster`);
+    await page.getByRole("article").waitFor();
+    await page.emulateMedia({ media: "print" });
+    return page;
+  }
 }
 
 export type OpenParty = (options?: SocketHostOptions) => Promise<Party>;
 
 export const test = baseTest.extend<{ openParty: OpenParty }>({
-  openParty: async ({ server, openSocketRoom, openBrowserPage, joinSocketGuest }, use) => {
-    await use(
-      async (options) =>
-        new Party(server, await openSocketRoom(options), openBrowserPage, joinSocketGuest),
-    );
+  openParty: async ({ server, openSocketRoom, openBrowserPage, getSocketGuest }, use) => {
+    await use(async (options) => {
+      const host = await openSocketRoom(options);
+      return new Party(server, host, openBrowserPage, (name) => getSocketGuest(host.code, name));
+    });
   },
 });
 

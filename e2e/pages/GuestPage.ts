@@ -113,6 +113,11 @@ export class GuestPage {
     await this.confirmSheet("Leave");
   }
 
+  async dismissToast(): Promise<void> {
+    // The toast can already have timed out.
+    await this.page.getByTestId("toast").evaluateAll((toasts: HTMLElement[]) => toasts[0]?.click());
+  }
+
   getQueueRow(title: string): Locator {
     return this.getRow("Queue", title);
   }

@@ -26,8 +26,8 @@ test.describe("with a 10-minute limit", () => {
     await expect(maya.getResultRow(title)).toContainText("Too long for this room");
   });
 
-  test("the server rejects a song of 600,001 ms from any client", async ({ joinSocketGuest }) => {
-    const theo = await joinSocketGuest(room.code, "Theo");
+  test("the server rejects a song of 600,001 ms from any client", async ({ getSocketGuest }) => {
+    const theo = await getSocketGuest(room.code, "Theo");
     const actual = await theo.requestSong(getSong("one-breath-over").title).catch(getFailureCode);
     expect(actual).toBe("song_too_long");
   });

@@ -6,7 +6,9 @@ import { test as baseTest, type HostedRoom, type HostedRoomOptions } from "../su
 import type { SocketGuest } from "../support/SocketGuest";
 import { SocketMember } from "../support/SocketMember";
 
-const livelyRequests = [
+const guestNames = ["Maya", "Theo", "Priya", "Sam", "Zoë", "Jonas"];
+
+const queuedRequests = [
   { name: "Theo", title: "Orbit Me", voteCount: 5 },
   { name: "Priya", title: "Kitchen Disco", voteCount: 4 },
   { name: "Sam", title: "Slow Wave Summer", voteCount: 2 },
@@ -18,27 +20,20 @@ const livelyRequests = [
 /** A room that the host app runs, with guests and a second host device that have no browser. */
 export class HostParty {
   readonly dashboard: HostDashboard;
-  private readonly guests = new Map<string, SocketGuest>();
 
   constructor(
     readonly room: HostedRoom,
     readonly secondDevice: SocketMember,
-    private readonly joinSocketGuest: (code: string, name: string) => Promise<SocketGuest>,
+    /** Returns the socket guest with this name, who joins on the first call. */
+    readonly getGuest: (name: string) => Promise<SocketGuest>,
   ) {
     this.dashboard = room.dashboard;
-  }
-
-  /** Joins the guest on first use. */
-  async getGuest(name: string): Promise<SocketGuest> {
-    const guest = this.guests.get(name) ?? (await this.joinSocketGuest(this.room.code, name));
-    this.guests.set(name, guest);
-    return guest;
   }
 
   /** Six guests, one song playing and six waiting. */
   async fillRoom(): Promise<void> {
     await (await this.getGuest("Maya")).requestSong("Midnight Postcard");
-    for (const { name, title } of livelyRequests) {
+    for (const { name, title } of queuedRequests) {
       await (await this.getGuest(name)).requestSong(title);
     }
     await this.dashboard.waitForNowPlaying("Midnight Postcard");
@@ -46,13 +41,14 @@ export class HostParty {
   }
 
   async voteInQueue(): Promise<void> {
-    for (const { title, voteCount } of livelyRequests) await this.castVotes(title, 0, voteCount);
+    for (const { title, voteCount } of queuedRequests) await this.castVotes(title, 0, voteCount);
   }
 
   /** Votes for `title` as the guests from `startIndex` up to `endIndex`, in join order. */
   async castVotes(title: string, startIndex: number, endIndex: number): Promise<void> {
-    const voters = [...this.guests.values()].slice(startIndex, endIndex);
-    for (const guest of voters) await guest.voteForSong(title);
+    for (const name of guestNames.slice(startIndex, endIndex)) {
+      await (await this.getGuest(name)).voteForSong(title);
+    }
   }
 
   async enqueueSongs(songs: Song[], kind: EnqueueKind = "pick"): Promise<void> {
@@ -67,7 +63,7 @@ export class HostParty {
 export const test = baseTest.extend<{
   startParty: (options?: HostedRoomOptions) => Promise<HostParty>;
 }>({
-  startParty: async ({ hostRoom, joinSocketGuest, server }, use) => {
+  startParty: async ({ hostRoom, getSocketGuest, server }, use) => {
     let secondDevice: SocketMember | undefined;
     await use(async (options) => {
       const room = await hostRoom(options);
@@ -80,7 +76,9 @@ export const test = baseTest.extend<{
         token,
         deviceId: "second",
       });
-      return new HostParty(room, await secondDevice.waitUntilOnline(), joinSocketGuest);
+      return new HostParty(room, await secondDevice.waitUntilOnline(), (name) =>
+        getSocketGuest(room.code, name),
+      );
     });
     secondDevice?.disconnect();
   },

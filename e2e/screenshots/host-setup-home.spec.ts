@@ -28,11 +28,11 @@ test("Home without a room", async ({ app }) => {
   await captureScreenshots(page, "host-home-error");
 });
 
-test("Home with a room", async ({ app, joinSocketGuest, server }) => {
+test("Home with a room", async ({ app, getSocketGuest, server }) => {
   const { page } = app;
   const code = await app.createRoom({ seedTitle: "Midnight Postcard" });
   for (const name of ["Maya", "Theo", "Priya", "Jonas", "Lena", "Sam"])
-    await joinSocketGuest(code, name);
+    await getSocketGuest(code, name);
   await page.goBack();
   await expect(app.getText("6 / 8 guests")).toBeVisible();
   await captureScreenshots(page, "host-home-live");

@@ -18,13 +18,10 @@ export class DevServer {
     private readonly logLines: string[],
   ) {}
 
-  static async start(
-    environment: Record<string, string> = {},
-    storage: "temporary" | "memory" = "temporary",
-  ): Promise<DevServer> {
-    const serverProcess = spawn(devServerBinary, [`-storage=${storage}`], {
+  static async start(): Promise<DevServer> {
+    const serverProcess = spawn(devServerBinary, ["-storage=temporary"], {
       cwd: serverDirectory,
-      env: { ...process.env, HTTP_ADDRESS: "127.0.0.1:0", ...environment },
+      env: { ...process.env, HTTP_ADDRESS: "127.0.0.1:0" },
     });
     const logLines: string[] = [];
     createInterface(serverProcess.stderr).on("line", (line) => logLines.push(line));

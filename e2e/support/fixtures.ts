@@ -24,7 +24,8 @@ interface TestFixtures {
   /** Opens the host app on a device of its own. */
   openHostPage: (options?: BrowserContextOptions) => Promise<Page>;
   openSocketRoom: (options?: SocketHostOptions) => Promise<SocketHost>;
-  joinSocketGuest: (code: string, name: string) => Promise<SocketGuest>;
+  /** Returns the guest without a browser who has this name, and joins them on the first call. */
+  getSocketGuest: (code: string, name: string) => Promise<SocketGuest>;
 }
 
 interface WorkerFixtures {
@@ -86,14 +87,15 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     for (const host of hosts) host.disconnect();
   },
 
-  joinSocketGuest: async ({ server }, use) => {
-    const guests: SocketGuest[] = [];
+  getSocketGuest: async ({ server }, use) => {
+    const guests = new Map<string, SocketGuest>();
     await use(async (code, name) => {
-      const guest = await SocketGuest.join(server.url, code, name);
-      guests.push(guest);
+      const key = `${code}:${name}`;
+      const guest = guests.get(key) ?? (await SocketGuest.join(server.url, code, name));
+      guests.set(key, guest);
       return guest;
     });
-    for (const guest of guests) guest.disconnect();
+    for (const guest of guests.values()) guest.disconnect();
   },
 });
 

@@ -4,9 +4,9 @@ import {
   visitConnectionStates,
   visitEmptyStates,
   visitLongTextStates,
-  visitSearchStates,
   visitVotingStates,
 } from "./roomStates";
+import { visitSearchStates } from "./searchStates";
 import { visitDisplayStates, visitPosterStates } from "./sharedScreenStates";
 import type { Walkthrough } from "./walkthrough";
 

@@ -1,20 +1,15 @@
 import { GuestPage } from "../../pages/GuestPage";
-import { generateSongs, getSong } from "../../support/catalog";
+import { generateSongs } from "../../support/catalog";
 import { NetworkSwitch } from "../../support/NetworkSwitch";
 import { openPlayingParty } from "../Party";
 import { longGuestName, longRoomName, type Walkthrough } from "./walkthrough";
-
-async function dismissToast(guest: GuestPage): Promise<void> {
-  // The toast can already have timed out.
-  await guest.page.getByTestId("toast").evaluateAll((toasts: HTMLElement[]) => toasts[0]?.click());
-}
 
 export const visitVotingStates: Walkthrough = async (openParty, visitState) => {
   const party = await openPlayingParty(openParty);
   const guest = await party.joinInBrowser();
   const { page } = guest;
   await guest.requestSong("Slow Wave Summer");
-  await dismissToast(guest);
+  await guest.dismissToast();
   await party.requestSongs(["Zoë", "Big Yellow Feeling"], ["Theo", "Último Tren"]);
   await party.host.enqueueSong("Limelight");
   await party.voteForSong("Orbit Me", "Maya", "Theo", "Priya", "Zoë");
@@ -91,7 +86,7 @@ export const visitBattleStates: Walkthrough = async (openParty, visitState) => {
   const guest = await party.joinInBrowser();
   const { page } = guest;
   await guest.requestSong("Slow Wave Summer");
-  await dismissToast(guest);
+  await guest.dismissToast();
   await party.requestSongs(
     ["Theo", "Último Tren"],
     ["Theo", "Limelight"],
@@ -109,75 +104,12 @@ export const visitBattleStates: Walkthrough = async (openParty, visitState) => {
   await party.voteForSong("Último Tren", "Theo");
   await party.host.advanceTrack();
   await page.getByText("Lost its battle").waitFor();
-  await dismissToast(guest);
+  await guest.dismissToast();
   await guest.getButton("Request again: Slow Wave Summer").scrollIntoViewIfNeeded();
   await visitState("battle-request-again", page.getByText("Lost its battle"));
 
   await guest.openTab("crew");
   await visitState("crew", page.getByText("🔥×2"));
-};
-
-export const visitSearchStates: Walkthrough = async (openParty, visitState) => {
-  const party = await openPlayingParty(openParty);
-  const { host } = party;
-  const guest = await party.joinInBrowser();
-  const { page } = guest;
-  // Gives one term a result in every state.
-  const listSongs = (term: string, titles: string[]): void => {
-    host.songs = titles.map(getSong).map((song) => ({ ...song, artist: `${song.artist} ${term}` }));
-  };
-
-  await guest.searchSongs("");
-  await visitState("search-idle", page.getByText("What's your song?"));
-  await guest.searchSongs("polka for llamas");
-  await visitState("search-no-results", page.getByText("No songs found."));
-
-  host.searchBehavior = "ignore";
-  await guest.searchSongs("slow library");
-  await visitState("search-loading", page.getByRole("progressbar", { name: "Searching" }));
-  await visitState("search-failed", guest.getButton("Retry"));
-  host.searchBehavior = "answer";
-
-  listSongs("Live", [
-    "Kitchen Disco",
-    "Limelight",
-    "Big Yellow Feeling",
-    "Último Tren",
-    "Untitled Demo",
-    "Midnight Postcard",
-  ]);
-  await guest.searchSongs("live");
-  await guest.getButton("Request Big Yellow Feeling").click();
-  await visitState("search", page.getByText("Big Yellow Feeling is in the queue."));
-
-  await guest.getButton("Request Limelight").click();
-  await guest.getButton("Request Último Tren").click();
-  await visitState("search-limit", page.getByText("You have 3 songs waiting."));
-  await guest.getButton("Clear search").click();
-  await dismissToast(guest);
-  await visitState("search-own-requests", guest.queue);
-
-  await host.advanceTrack();
-  const blockedTrack = await host.waitForTrack("Limelight");
-  await host.client.sendCommand("remove", { trackId: blockedTrack.id, shouldBlock: true });
-  await host.client.sendCommand("settings", {
-    isExplicitBlocked: true,
-    maxDurationMs: 600_000,
-    repeatCooldownMs: 3_600_000,
-  });
-  listSongs("Band", [
-    "Spin Cycle",
-    "Last Call Lullaby",
-    "One Breath Over",
-    "Limelight",
-    "Midnight Postcard",
-    "Orbit Me",
-  ]);
-  await guest.searchSongs("band");
-  await visitState("search-restrictions", page.getByText("Played too recently"));
-
-  await host.client.sendCommand("settings", { areRequestsPaused: true });
-  await visitState("search-requests-paused", page.getByText("The host paused requests."));
 };
 
 export const visitLongTextStates: Walkthrough = async (openParty, visitState) => {

@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
 
-import { formatCount, formatDuration, formatMinutes, getInitial } from "./formatting";
+import { formatCount, formatDuration, formatMinutes, getInitial, isolateText } from "./formatting";
 
 it.each([
   [0, "0:00"],
@@ -27,4 +27,16 @@ it.each([
 
 it("keeps an emoji whole as an initial", () => {
   expect(getInitial("🎸 Theo")).toBe("🎸");
+});
+
+it.each([
+  ["Arabic letters", "ليلى"],
+  ["Hebrew letters", "נועה"],
+  ["Arabic presentation forms", "\ufedf\ufef4\ufee0\ufef0"],
+])("isolates a name in %s", (_, name) => {
+  expect(isolateText(name)).toBe(`\u200e\u2068${name}\u2069`);
+});
+
+it("does not isolate left-to-right text", () => {
+  expect(isolateText("Zoë")).toBe("Zoë");
 });

@@ -35,3 +35,13 @@ export function formatStreak(streak: number): string {
 export function getInitial(name: string): string {
   return ([...name][0] ?? "").toUpperCase();
 }
+
+const rightToLeftPattern = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+
+/**
+ * The plain-text form of `<bdi>`: right-to-left `text` cannot reorder the English sentence around
+ * it. The leading left-to-right mark sets the direction of a sentence that starts with `text`.
+ */
+export function isolateText(text: string): string {
+  return rightToLeftPattern.test(text) ? `\u200e\u2068${text}\u2069` : text;
+}

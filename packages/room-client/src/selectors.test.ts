@@ -1,15 +1,15 @@
 import { expect, it } from "vitest";
 
-import { getBattleTally } from "./optimisticVotes";
 import { createRoomState } from "./roomState";
 import {
+  getJoinIndex,
   getPlayedTracks,
   getQueue,
   getRemainingRequestCount,
   getRequesterName,
   getUpcomingTracks,
 } from "./selectors";
-import { buildBattle, buildGuest, buildRoom, buildSnapshot, buildTrack } from "./test";
+import { buildGuest, buildRoom, buildSnapshot, buildTrack } from "./test";
 
 const buildState = (overrides) => createRoomState(buildSnapshot(overrides));
 const getIds = (tracks) => tracks.map((track) => track.id);
@@ -67,12 +67,12 @@ it("counts queued and battling tracks against the request limit", () => {
   expect(getRemainingRequestCount(state)).toBe(1);
 });
 
-it("moves a pending battle vote from one track to the other", () => {
+it("keeps a guest's join index after an earlier guest leaves", () => {
   const state = buildState({
-    battle: buildBattle({ votesA: 2, votesB: 2 }),
-    viewer: { role: "guest", guestId: "maya", votedTrackIds: [], battleVoteTrackId: "a" },
+    guests: [
+      buildGuest("theo", { joinedAt: "2027-01-01T20:05:00Z" }),
+      buildGuest("maya", { joinedAt: "2027-01-01T20:00:00Z", status: "left" }),
+    ],
   });
-  const pendingVotes = [{ trackId: "b", battleId: "battle", isVoted: true }];
-  const actual = ["a", "b"].map((trackId) => getBattleTally(state, pendingVotes, trackId).votes);
-  expect(actual).toEqual([1, 3]);
+  expect(getJoinIndex(state, "theo")).toBe(1);
 });

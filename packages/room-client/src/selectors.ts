@@ -29,11 +29,29 @@ const sortPlayedTracks = memoizeByIdentity((tracks: RoomState["tracks"]) =>
     .sort((first, second) => (first.playIndex ?? 0) - (second.playIndex ?? 0)),
 );
 
-const sortActiveGuests = memoizeByIdentity((guests: RoomState["guests"]) =>
-  Object.values(guests)
-    .filter((guest) => guest.status === "active")
-    .sort((first, second) => Date.parse(first.joinedAt) - Date.parse(second.joinedAt)),
+const sortGuests = memoizeByIdentity((guests: RoomState["guests"]) =>
+  Object.values(guests).sort(
+    (first, second) => Date.parse(first.joinedAt) - Date.parse(second.joinedAt),
+  ),
 );
+
+const sortActiveGuests = memoizeByIdentity((guests: RoomState["guests"]) =>
+  sortGuests(guests).filter((guest) => guest.status === "active"),
+);
+
+const indexActiveTracks = memoizeByIdentity(
+  (tracks: RoomState["tracks"]) =>
+    new Map(
+      Object.values(tracks)
+        .filter(isActiveTrack)
+        .map((track) => [track.catalogId, track]),
+    ),
+);
+
+function isActiveTrack({ status, isFallback }: Track): boolean {
+  // A request replaces a queued fallback track.
+  return status === "playing" || status === "battling" || (status === "queued" && !isFallback);
+}
 
 /** Returns the `queued` tracks in the server's order. The two tracks of a battle are not in it. */
 export function getQueue(state: RoomState): Track[] {
@@ -48,6 +66,16 @@ export function getPlayedTracks(state: RoomState): Track[] {
 /** Returns the active guests in join order. */
 export function getActiveGuests(state: RoomState): Guest[] {
   return sortActiveGuests(state.guests);
+}
+
+/** Returns the guest's index in join order. It counts guests who have left, so it never changes. */
+export function getJoinIndex(state: RoomState, guestId: string): number {
+  return sortGuests(state.guests).findIndex((guest) => guest.id === guestId);
+}
+
+/** Returns the waiting or playing track that makes a request for `catalogId` a duplicate. */
+export function getActiveTrack(state: RoomState, catalogId: string): Track | undefined {
+  return indexActiveTracks(state.tracks).get(catalogId);
 }
 
 export function getTrack(state: RoomState, trackId: string | null | undefined): Track | null {

@@ -2,7 +2,12 @@ import { expect, it } from "vitest";
 
 import { createRoomState } from "./roomState";
 import { buildBattle, buildRoom, buildSnapshot, buildTrack } from "./test";
-import { getBattleRemainingMs, getPositionMs, getWaitEstimateMs } from "./timing";
+import {
+  formatBattleDeadline,
+  getBattleRemainingMs,
+  getPositionMs,
+  getWaitEstimateMs,
+} from "./timing";
 
 const reportedAtMs = Date.parse("2027-01-01T20:00:00Z");
 
@@ -42,6 +47,16 @@ it("has no countdown for a battle without a closing position", () => {
   expect(
     getBattleRemainingMs(buildState({}, buildBattle({ closingPositionMs: null })), 0),
   ).toBeNull();
+});
+
+it.each([
+  ["Closes in 1:05", 100_000, {}, {}],
+  ["Paused at 1:05", 100_000, { isPlaying: false }, {}],
+  ["Last votes!", 170_000, {}, {}],
+  ["Voting open", 100_000, {}, { closingPositionMs: null }],
+  ["Voting closed", 100_000, {}, { status: "decided" }],
+])("formats a battle's deadline as %s", (expected, positionMs, room, battle) => {
+  expect(formatBattleDeadline(buildState(room, buildBattle(battle)), positionMs)).toBe(expected);
 });
 
 it("estimates the wait as the rest of the current track plus the tracks ahead", () => {

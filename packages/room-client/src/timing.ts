@@ -1,3 +1,4 @@
+import { formatDuration } from "./formatting";
 import type { RoomState } from "./roomState";
 import type { RoomStoreState } from "./roomStore";
 import { getCurrentTrack, getUpcomingTracks } from "./selectors";
@@ -20,6 +21,15 @@ export function getPositionMs(state: RoomState, serverTimeMs: number): number {
 export function getBattleRemainingMs({ battle }: RoomState, positionMs: number): number | null {
   if (battle?.status !== "open" || battle.closingPositionMs === null) return null;
   return Math.max(battle.closingPositionMs - positionMs, 0);
+}
+
+/** Returns the label of the battle's countdown at `positionMs` of the current track. */
+export function formatBattleDeadline(state: RoomState, positionMs: number): string {
+  if (state.battle?.status === "decided") return "Voting closed";
+  const remainingMs = getBattleRemainingMs(state, positionMs);
+  if (remainingMs === null) return "Voting open";
+  if (!state.room.isPlaying) return `Paused at ${formatDuration(remainingMs)}`;
+  return remainingMs === 0 ? "Last votes!" : `Closes in ${formatDuration(remainingMs)}`;
 }
 
 /** Returns the duration of everything that plays before `trackId`, or null if it is not upcoming. */

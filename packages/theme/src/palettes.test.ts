@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 
-import { getThemeVariables, palettes } from "./palettes";
+import { getAvatarColor, getThemeVariables, palettes } from "./palettes";
 
 // The formulas of WCAG 2.1, success criterion 1.4.3.
 function getLuminance(hexColor) {
@@ -23,4 +23,9 @@ describe.each(Object.entries(palettes))("the %s palette", (_themeName, palette) 
 
 it("writes a theme's colors as RGB channels", () => {
   expect(getThemeVariables("sunset")["--color-primary"]).toBe("255 107 157");
+});
+
+it("gives six consecutive guests six different avatar colors", () => {
+  const actualColors = new Set([4, 5, 6, 7, 8, 9].map(getAvatarColor));
+  expect(actualColors.size).toBe(6);
 });

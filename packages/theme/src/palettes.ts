@@ -68,10 +68,9 @@ export const fixedColors = {
 
 const avatarColors = ["#7FE9DC", "#FF9EC0", "#FFD17F", "#B9A9FF", "#C8F57A", "#8FC0FF"] as const;
 
-/** Returns the same avatar color for `guestId` on every client. */
-export function getAvatarColor(guestId: string): string {
-  const checksum = [...guestId].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return avatarColors[checksum % avatarColors.length] ?? avatarColors[0];
+/** Cycles through the colors, so that guests who join one after another differ. */
+export function getAvatarColor(joinIndex: number): string {
+  return avatarColors[joinIndex % avatarColors.length] ?? avatarColors[0];
 }
 
 function getRgbChannels(hexColor: string): number[] {

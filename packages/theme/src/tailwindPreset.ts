@@ -27,7 +27,6 @@ export const tailwindPreset = {
         danger: fixedColors.danger,
         warning: fixedColors.warning,
         "on-warning": fixedColors.onWarning,
-        "qr-dark": fixedColors.qrDark,
         "qr-light": fixedColors.qrLight,
       },
       borderRadius: mapValues<number, string>(radii, formatPixels),

@@ -1,7 +1,6 @@
-import { getTrack } from "@aux-populi/room-client";
+import { getTrack, isolateText } from "@aux-populi/room-client";
 import { useEffect } from "react";
 
-import { isolateText } from "../messages/isolateText";
 import { showToast } from "../stores/toast";
 import { useRoomClient } from "./useRoomClient";
 

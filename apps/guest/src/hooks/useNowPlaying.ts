@@ -1,8 +1,12 @@
 import type { Track } from "@aux-populi/api";
-import { getCurrentTrack, getRequesterName, type RoomState } from "@aux-populi/room-client";
+import {
+  getCurrentTrack,
+  getRequesterName,
+  isolateText,
+  type RoomState,
+} from "@aux-populi/room-client";
 import { useShallow } from "zustand/react/shallow";
 
-import { isolateText } from "../messages/isolateText";
 import { useRoomState } from "./useRoomClient";
 
 interface NowPlaying {

@@ -1,8 +1,7 @@
 import type { Song } from "@aux-populi/api";
-import { getCurrentTrack } from "@aux-populi/room-client";
+import { getCurrentTrack, isolateText } from "@aux-populi/room-client";
 import { useState } from "react";
 
-import { isolateText } from "../messages/isolateText";
 import { showFailureToast, showToast } from "../stores/toast";
 import { useRoomClient } from "./useRoomClient";
 

@@ -23,7 +23,7 @@ export function useSongSearch(input: string): SongSearch {
   const isOnline = useIsOnline();
   const typedTerm = input.trim();
   const [term] = useDebounce(typedTerm, debounceMs);
-  const [attempt, setAttempt] = useState(0);
+  const [retryCount, setRetryCount] = useState(0);
   const [result, setResult] = useState<{ term: string; response?: SearchResponse } | null>(null);
   // The results and their rejection codes depend on these values, so a change repeats the search.
   const roomKey = useRoomState(({ room, blockedSongs }) =>
@@ -35,14 +35,16 @@ export function useSongSearch(input: string): SongSearch {
     let isCurrent = true;
     client.sendCommand("search", { term }).then(
       ({ search }) => isCurrent && setResult({ term, response: search }),
-      () => isCurrent && setResult({ term }),
+      // A failed refresh keeps the results that `term` already has.
+      () => isCurrent && setResult((previous) => (previous?.term === term ? previous : { term })),
     );
     return () => {
       isCurrent = false;
     };
-  }, [client, term, isOnline, roomKey, attempt]);
+  }, [client, term, isOnline, roomKey, retryCount]);
 
-  if (!typedTerm && result) setResult(null);
+  // Not `typedTerm`: a term that is retyped within `debounceMs` starts no new search.
+  if (!term && result) setResult(null);
   const isStale = Boolean(typedTerm) && result?.term !== typedTerm;
 
   function getOutcome(): SearchOutcome {
@@ -55,7 +57,7 @@ export function useSongSearch(input: string): SongSearch {
 
   function retrySearch(): void {
     setResult(null);
-    setAttempt(attempt + 1);
+    setRetryCount(retryCount + 1);
   }
 
   return { outcome: getOutcome(), isStale, retrySearch };

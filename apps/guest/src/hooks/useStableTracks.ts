@@ -1,6 +1,13 @@
 import type { Track } from "@aux-populi/api";
 import type { RoomState } from "@aux-populi/room-client";
-import { type DOMAttributes, type PointerEvent, useEffect, useRef, useState } from "react";
+import {
+  type DOMAttributes,
+  type PointerEvent,
+  type TouchEvent,
+  useEffect,
+  useRef,
+  useState,
+} from "react";
 import { useDebouncedCallback, useThrottledCallback } from "use-debounce";
 import { shallow } from "zustand/shallow";
 
@@ -41,27 +48,35 @@ export function useStableTracks(
     return store.subscribe(() => scheduleRefresh());
   }, [store, scheduleRefresh]);
 
-  const unfreezeLater = useDebouncedCallback(() => {
+  const scheduleUnfreeze = useDebouncedCallback(() => {
     isFrozenRef.current = false;
     refreshTracks();
   }, unfreezeDelayMs);
 
   function freezeTracks(): void {
-    unfreezeLater.cancel();
+    scheduleUnfreeze.cancel();
     isFrozenRef.current = true;
+  }
+
+  // `touches` also lists the fingers outside the element, whose end it never receives.
+  function handleTouchEnd({ touches, currentTarget }: TouchEvent): void {
+    const isPressed = Array.from(touches).some(({ target }) =>
+      currentTarget.contains(target as Node),
+    );
+    if (!isPressed) scheduleUnfreeze();
   }
 
   // A touch's pointer ends as soon as it starts to scroll, so only its touch events unfreeze.
   function handlePointerEnd(event: PointerEvent): void {
-    if (event.pointerType !== "touch") unfreezeLater();
+    if (event.pointerType !== "touch") scheduleUnfreeze();
   }
 
   return [
     tracks,
     {
       onTouchStart: freezeTracks,
-      onTouchEnd: (event) => event.touches.length === 0 && unfreezeLater(),
-      onTouchCancel: () => unfreezeLater(),
+      onTouchEnd: handleTouchEnd,
+      onTouchCancel: handleTouchEnd,
       onPointerDown: freezeTracks,
       onPointerUp: handlePointerEnd,
       onPointerLeave: handlePointerEnd,

@@ -2,10 +2,10 @@ import { useEffect } from "react";
 
 /** Keeps the screen awake while the caller is mounted. */
 export function useWakeLock(): void {
-  useEffect(() => ("wakeLock" in navigator ? holdWakeLock() : playBlankVideo()), []);
+  useEffect(() => ("wakeLock" in navigator ? acquireWakeLock() : playBlankVideo()), []);
 }
 
-function holdWakeLock(): () => void {
+function acquireWakeLock(): () => void {
   let sentinel: Promise<WakeLockSentinel | null> | undefined;
   // The browser releases the lock whenever the page is hidden, and refuses it on a low battery.
   const requestLock = (): void => {

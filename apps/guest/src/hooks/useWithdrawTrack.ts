@@ -1,6 +1,6 @@
 import type { Track } from "@aux-populi/api";
+import { isolateText } from "@aux-populi/room-client";
 
-import { isolateText } from "../messages/isolateText";
 import { showFailureToast, showToast } from "../stores/toast";
 import { useRoomClient } from "./useRoomClient";
 

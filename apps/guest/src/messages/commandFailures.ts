@@ -21,6 +21,6 @@ const commandFailures: Partial<Record<FailureCode, string>> = {
 };
 
 /** Returns the reason for a failed command, without a final period. */
-export function getCommandFailure(code: FailureCode): string {
+export function getCommandFailureReason(code: FailureCode): string {
   return commandFailures[code] ?? "Something went wrong, please try again";
 }

@@ -10,13 +10,13 @@ export interface JoinFailure {
   isRetryable?: boolean;
 }
 
-const nameTooLong: JoinFailure = {
+const nameTooLongFailure: JoinFailure = {
   field: "name",
   title: "That name is too long.",
   hint: "Use up to 20 characters.",
 };
 
-const unreachable: JoinFailure = {
+const connectionFailure: JoinFailure = {
   title: "Can't reach the party.",
   hint: "Check your connection and try again.",
   isRetryable: true,
@@ -30,14 +30,14 @@ const joinFailures: Partial<Record<JoinFailureCode, JoinFailure>> = {
     hint: "Check the code, or ask the host if the party is still on.",
   },
   name_empty: { field: "name", title: "Enter your name.", hint: "A nickname is fine." },
-  name_too_long: nameTooLong,
-  too_large: nameTooLong,
+  name_too_long: nameTooLongFailure,
+  too_large: nameTooLongFailure,
   room_full: { title: "Room is full.", hint: "You can join as soon as someone leaves." },
   room_locked: { title: "This room is locked.", hint: "Ask the host to let you in." },
   guest_kicked: { title: "You were removed", hint: "from this room by the host." },
   rate_limited: { title: "Too many tries.", hint: "Wait a minute, then try again." },
-  offline: unreachable,
-  timeout: unreachable,
+  offline: connectionFailure,
+  timeout: connectionFailure,
 };
 
 export function getJoinFailure(code: JoinFailureCode): JoinFailure {

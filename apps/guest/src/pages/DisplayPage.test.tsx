@@ -37,6 +37,16 @@ it("explains a link without a token", async () => {
   expect(await screen.findByText("This link doesn't work")).toBeVisible();
 });
 
+it("connects when the link is corrected in the same tab", async () => {
+  const { server, waitForConnection } = renderApp(`/r/${roomCode}/display`);
+  await screen.findByText("This link doesn't work");
+
+  window.location.hash = "display-token";
+
+  await waitForConnection();
+  expect(server.sockets[0]?.url).toContain("token=display-token");
+});
+
 it("shows the next three tracks", async () => {
   const tracks = ["a", "b", "c", "d"].map((id, sequence) => buildTrack(id, { sequence }));
 

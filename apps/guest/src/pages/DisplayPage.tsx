@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useLocationProperty } from "wouter/use-browser-location";
 
 import { Display } from "../components/display/Display";
 import { DisplayMessage } from "../components/display/DisplayMessage";
@@ -17,10 +18,10 @@ const invalidLinkScreen = (
 
 /** The read-only page for a TV. Its token is the URL fragment, which stays out of access logs. */
 export default function DisplayPage({ code }: { code: string }): ReactElement {
-  const token = window.location.hash.slice(1);
+  const token = useLocationProperty(() => window.location.hash.slice(1));
   if (!token) return invalidLinkScreen;
   return (
-    <RoomConnection code={code} token={token}>
+    <RoomConnection key={token} code={code} token={token}>
       <DisplaySession />
     </RoomConnection>
   );

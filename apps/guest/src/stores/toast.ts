@@ -1,7 +1,7 @@
 import { getFailureCode } from "@aux-populi/api";
 import { create } from "zustand";
 
-import { getCommandFailure } from "../messages/commandFailures";
+import { getCommandFailureReason } from "../messages/commandFailures";
 
 export interface Toast {
   emoji: string;
@@ -27,5 +27,8 @@ export function showToast(toast: Toast): void {
 
 /** Shows `summary`, followed by the reason for `error`. */
 export function showFailureToast(summary: string, error: unknown): void {
-  showToast({ emoji: "💫", message: `${summary} ${getCommandFailure(getFailureCode(error))}.` });
+  showToast({
+    emoji: "💫",
+    message: `${summary} ${getCommandFailureReason(getFailureCode(error))}.`,
+  });
 }

@@ -1,11 +1,4 @@
-import type {
-  CommittedEvent,
-  ErrorCode,
-  Room,
-  SearchResult,
-  Snapshot,
-  Track,
-} from "@aux-populi/api";
+import type { CommittedEvent, ErrorCode, Room, Snapshot, Track } from "@aux-populi/api";
 import {
   buildGuest,
   buildRoom,
@@ -31,11 +24,6 @@ export function buildGuestSnapshot({ room, ...overrides }: SnapshotOverrides = {
     viewer: { role: "guest", guestId: "sam", votedTrackIds: [] },
     ...overrides,
   });
-}
-
-export function buildResult(id: string, overrides: Partial<SearchResult> = {}): SearchResult {
-  const song = { title: `Title ${id}`, artist: `Artist ${id}`, durationMs: 180_000 };
-  return { catalogId: `song-${id}`, artworkUrl: "", ...song, ...overrides };
 }
 
 export function buildVoteEvent(track: Track, guestId: string, votes: number): CommittedEvent {

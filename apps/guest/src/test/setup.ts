@@ -12,7 +12,7 @@ beforeEach(() => {
   // jsdom has no layout, scrolling or media queries.
   document.documentElement.style.fontSize = "16px";
   vi.stubGlobal("scrollTo", vi.fn());
-  vi.stubGlobal("matchMedia", () => ({ matches: true }));
+  vi.stubGlobal("matchMedia", (query: string) => ({ matches: query.includes("reduced-motion") }));
 });
 
 afterEach(() => {

@@ -1,12 +1,12 @@
-import { formatDuration, getBattleRemainingMs, type RoomState } from "@aux-populi/room-client";
+import { formatBattleDeadline } from "@aux-populi/room-client";
 import type { ReactElement } from "react";
 import { IoTimeOutline } from "react-icons/io5";
 
-import { usePlaybackValue } from "../../hooks/usePlaybackValue";
+import { usePlaybackSelector } from "../../hooks/usePlaybackSelector";
 import { Chip } from "../shared/Chip";
 
 export function BattleCountdown(): ReactElement {
-  const label = usePlaybackValue(describeDeadline);
+  const label = usePlaybackSelector(formatBattleDeadline);
   return (
     <Chip>
       <IoTimeOutline aria-hidden className="size-[1.25em]" />
@@ -15,12 +15,4 @@ export function BattleCountdown(): ReactElement {
       </span>
     </Chip>
   );
-}
-
-function describeDeadline(state: RoomState, positionMs: number): string {
-  if (state.battle?.status === "decided") return "Voting closed";
-  const remainingMs = getBattleRemainingMs(state, positionMs);
-  if (remainingMs === null) return "Voting open";
-  if (!state.room.isPlaying) return `Paused at ${formatDuration(remainingMs)}`;
-  return remainingMs === 0 ? "Last votes!" : `Closes in ${formatDuration(remainingMs)}`;
 }

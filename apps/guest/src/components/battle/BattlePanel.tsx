@@ -18,7 +18,13 @@ export function BattlePanel(): ReactElement {
     <div className="space-y-3 pt-1">
       {battle ? (
         <section key={battle.id} aria-label="Battle">
-          <SectionHeading title="Battle for next song">
+          <SectionHeading
+            title={
+              <>
+                <span className="hidden xs:inline">Battle</span> for next song
+              </>
+            }
+          >
             <BattleCountdown />
           </SectionHeading>
           {/* The covers shrink on a short screen, so that the vote buttons show without scrolling. */}

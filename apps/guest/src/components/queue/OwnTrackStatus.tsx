@@ -6,11 +6,11 @@ import {
 } from "@aux-populi/room-client";
 import type { ReactElement } from "react";
 
-import { usePlaybackValue } from "../../hooks/usePlaybackValue";
+import { usePlaybackSelector } from "../../hooks/usePlaybackSelector";
 import { SongStatus } from "../shared/SongRow";
 
 export function OwnTrackStatus({ trackId }: { trackId: string }): ReactElement {
-  const wait = usePlaybackValue((state, positionMs) => describeWait(state, trackId, positionMs));
+  const wait = usePlaybackSelector((state, positionMs) => describeWait(state, trackId, positionMs));
   return <SongStatus>{wait ? `Yours · ${wait}` : "Yours"}</SongStatus>;
 }
 

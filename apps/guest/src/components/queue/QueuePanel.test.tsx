@@ -103,6 +103,28 @@ describe("order", () => {
     expect(getTitles("Queue")).toEqual(["Title b", "Title a"]);
   });
 
+  it("catches up after the finger lifts while another one rests outside the list", async () => {
+    const { commitEvents } = await renderRoom({ tracks });
+    fireEvent.touchStart(getVoteButton("a"));
+    commitEvents(buildVoteEvent(trackB, "maya", 1));
+
+    fireEvent.touchEnd(getVoteButton("a"), { touches: [{ target: document.body }] });
+
+    await advanceTime(unfreezeDelayMs);
+    expect(getTitles("Queue")).toEqual(["Title b", "Title a"]);
+  });
+
+  it("stays frozen while a second finger is on the list", async () => {
+    const { commitEvents } = await renderRoom({ tracks });
+    fireEvent.touchStart(getVoteButton("a"));
+    commitEvents(buildVoteEvent(trackB, "maya", 1));
+
+    fireEvent.touchEnd(getVoteButton("a"), { touches: [{ target: getVoteButton("b") }] });
+
+    await advanceTime(unfreezeDelayMs);
+    expect(getTitles("Queue")).toEqual(["Title a", "Title b"]);
+  });
+
   it("is frozen while a mouse button is down", async () => {
     const { user, commitEvents } = await renderRoom({ tracks });
     await user.pointer({ keys: "[MouseLeft>]", target: getVoteButton("a") });

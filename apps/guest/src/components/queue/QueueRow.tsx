@@ -29,7 +29,7 @@ export const QueueRow = memo(function QueueRow({ track }: { track: Track }): Rea
     >
       {isVotable && <VoteButton track={track} />}
       {track.isSeed && <Chip>Plays first</Chip>}
-      {track.isFallback && <Chip>Autoplay</Chip>}
+      {track.isFallback && <Chip>Auto pick</Chip>}
     </SongRow>
   );
 });

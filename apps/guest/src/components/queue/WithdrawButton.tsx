@@ -1,10 +1,10 @@
 import type { Track } from "@aux-populi/api";
+import { isolateText } from "@aux-populi/room-client";
 import { type ReactElement, useState } from "react";
 import { IoClose } from "react-icons/io5";
 
 import { useIsOnline } from "../../hooks/useRoomClient";
 import { useWithdrawTrack } from "../../hooks/useWithdrawTrack";
-import { isolateText } from "../../messages/isolateText";
 import { ConfirmationSheet } from "../shared/ConfirmationSheet";
 
 /** A badge on the row's artwork. The whole artwork is the tap target. */

@@ -1,5 +1,5 @@
 import type { Guest } from "@aux-populi/api";
-import { formatStreak, getActiveGuests, getInitial } from "@aux-populi/room-client";
+import { formatStreak, getActiveGuests, getInitial, getJoinIndex } from "@aux-populi/room-client";
 import { getAvatarColor } from "@aux-populi/theme";
 import type { ReactElement } from "react";
 
@@ -29,12 +29,13 @@ export function CrewPanel(): ReactElement {
 }
 
 function CrewRow({ guest, isViewer }: { guest: Guest; isViewer: boolean }): ReactElement {
+  const joinIndex = useRoomState((state) => getJoinIndex(state, guest.id));
   return (
     <div className="flex h-[4.5rem] items-center gap-3">
       <span
         aria-hidden
         className="display-type flex size-12 shrink-0 items-center justify-center rounded-full text-action text-background"
-        style={{ backgroundColor: getAvatarColor(guest.id) }}
+        style={{ backgroundColor: getAvatarColor(joinIndex) }}
       >
         {getInitial(guest.name)}
       </span>

@@ -1,5 +1,5 @@
 import clsx from "clsx";
-import { type ReactElement, useRef } from "react";
+import { type KeyboardEvent, type ReactElement, useRef } from "react";
 import { IoCloseCircle, IoSearch } from "react-icons/io5";
 
 const maxTermLength = 100;
@@ -20,10 +20,17 @@ export function SearchField(props: SearchFieldProps): ReactElement {
     inputRef.current?.focus();
   }
 
+  function handleKeyDown({ key, nativeEvent }: KeyboardEvent): void {
+    if (nativeEvent.isComposing) return;
+    if (key === "Escape") onClose();
+    // A touch keyboard covers the results until the field loses the focus.
+    if (key === "Enter" && matchMedia("(pointer: coarse)").matches) inputRef.current?.blur();
+  }
+
   return (
     <div
       role="search"
-      onKeyDown={(event) => event.key === "Escape" && onClose()}
+      onKeyDown={handleKeyDown}
       className="sticky top-0 z-10 -mx-gutter flex items-center bg-background pb-3 pl-gutter pr-2 pt-4 desktop:static desktop:mx-0 desktop:bg-transparent desktop:px-0 desktop:pt-0"
     >
       <div className="relative flex min-w-0 flex-1 items-center">

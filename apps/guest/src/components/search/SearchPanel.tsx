@@ -5,7 +5,7 @@ import { Button } from "../shared/Button";
 import { EmptyState } from "../shared/EmptyState";
 import { SkeletonRows } from "../shared/SkeletonRows";
 import { OwnRequests } from "./OwnRequests";
-import { RequestAllowance } from "./RequestAllowance";
+import { RequestLimitHeader } from "./RequestLimitHeader";
 import { SearchField } from "./SearchField";
 import { SearchResults } from "./SearchResults";
 
@@ -17,7 +17,7 @@ export function SearchPanel({ onClose }: { onClose: () => void }): ReactElement 
   return (
     <section aria-label="Search & Request" aria-busy={isStale}>
       <SearchField value={input} isSearching={isStale} onChange={setInput} onClose={onClose} />
-      <RequestAllowance title={outcome.status === "idle" ? "Your requests" : "Results"} />
+      <RequestLimitHeader title={outcome.status === "idle" ? "Your requests" : "Results"} />
       <p role="status" className="sr-only">
         {resultCount !== null && `Songs found: ${resultCount}`}
         {outcome.status === "failed" && "The search failed."}

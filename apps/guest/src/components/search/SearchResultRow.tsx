@@ -1,21 +1,25 @@
 import type { SearchResult, Track } from "@aux-populi/api";
-import { formatDuration, formatMinutes, type RoomState } from "@aux-populi/room-client";
+import {
+  formatDuration,
+  formatMinutes,
+  getActiveTrack,
+  type RoomState,
+} from "@aux-populi/room-client";
 import type { ReactElement } from "react";
 import { IoAdd, IoCheckmark } from "react-icons/io5";
 
-import { useActiveTrack } from "../../hooks/useActiveTrack";
 import { useCanRequest } from "../../hooks/useCanRequest";
 import { useIsVotable } from "../../hooks/useIsVotable";
 import { useRequestSong } from "../../hooks/useRequestSong";
 import { useRoomState } from "../../hooks/useRoomClient";
-import { getCommandFailure } from "../../messages/commandFailures";
+import { getCommandFailureReason } from "../../messages/commandFailures";
 import { VoteButton } from "../queue/VoteButton";
 import { Button } from "../shared/Button";
 import { Byline } from "../shared/Byline";
 import { SongRow, SongStatus } from "../shared/SongRow";
 
 export function SearchResultRow({ result }: { result: SearchResult }): ReactElement {
-  const track = useActiveTrack(result.catalogId);
+  const track = useRoomState((state) => getActiveTrack(state, result.catalogId));
   const isOwn = useRoomState(({ viewer }) => track?.requestedBy === viewer.guestId);
   const rejection = useRoomState((state) => describeRejection(state, result, track));
   const isVotable = useIsVotable(track);
@@ -59,10 +63,12 @@ function describeRejection(
   activeTrack: Track | undefined,
 ): string | null {
   if (activeTrack) {
-    return getCommandFailure(activeTrack.status === "playing" ? "song_playing" : "song_queued");
+    return getCommandFailureReason(
+      activeTrack.status === "playing" ? "song_playing" : "song_queued",
+    );
   }
   // Without an active track, `song_queued` is out of date: the track has since been removed.
   if (!rejectionCode || rejectionCode === "song_queued") return null;
-  if (rejectionCode !== "song_too_long") return getCommandFailure(rejectionCode);
-  return `${getCommandFailure(rejectionCode)} (${formatMinutes(room.settings.maxDurationMs)} max)`;
+  if (rejectionCode !== "song_too_long") return getCommandFailureReason(rejectionCode);
+  return `${getCommandFailureReason(rejectionCode)} (${formatMinutes(room.settings.maxDurationMs)} max)`;
 }

@@ -1,8 +1,8 @@
 import type { SearchResponse } from "@aux-populi/api";
+import { isolateText } from "@aux-populi/room-client";
 import { memo, type ReactElement, useDeferredValue } from "react";
 import { IoCloudOffline } from "react-icons/io5";
 
-import { isolateText } from "../../messages/isolateText";
 import { EmptyState } from "../shared/EmptyState";
 import { Notice } from "../shared/Notice";
 import { SearchResultRow } from "./SearchResultRow";

@@ -3,7 +3,7 @@ import { formatDuration } from "@aux-populi/room-client";
 import clsx from "clsx";
 import type { ReactElement } from "react";
 
-import { usePlaybackValue } from "../../hooks/usePlaybackValue";
+import { usePlaybackSelector } from "../../hooks/usePlaybackSelector";
 
 interface PlaybackProgressProps {
   track: Track;
@@ -12,7 +12,7 @@ interface PlaybackProgressProps {
 }
 
 export function PlaybackProgress({ track, className }: PlaybackProgressProps): ReactElement {
-  const positionMs = usePlaybackValue((_, currentPositionMs) => currentPositionMs);
+  const positionMs = usePlaybackSelector((_, currentPositionMs) => currentPositionMs);
   const percentage = track.durationMs ? (100 * positionMs) / track.durationMs : 0;
   return (
     <div className={clsx("flex items-center gap-[0.6em] tabular-nums", className)}>

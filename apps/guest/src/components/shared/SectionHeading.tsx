@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 
 interface SectionHeadingProps {
-  title: string;
+  title: ReactNode;
   /** A trailing chip. */
   children?: ReactNode;
 }

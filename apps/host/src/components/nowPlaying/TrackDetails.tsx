@@ -1,10 +1,9 @@
 import type { Track } from "@aux-populi/api";
-import { getRequesterName, hostRequesterId } from "@aux-populi/room-client";
+import { getRequesterName, hostRequesterId, isolateText } from "@aux-populi/room-client";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { Avatar } from "~/components/room/Avatar";
-import { markLeftToRight } from "~/components/room/leftToRightText";
 import { Chip, Text, useIsShortWindow } from "~/components/shared";
 import { useRoomState } from "~/room/roomHooks";
 
@@ -46,7 +45,7 @@ function RequesterChip({ track }: { track: Track }): ReactElement {
   if (track.requestedBy === hostRequesterId) return <Chip title="Host pick" />;
   return (
     <Chip
-      title={markLeftToRight(`${name}'s request`)}
+      title={`${isolateText(name)}'s request`}
       leading={guest && guest.status !== "kicked" && <Avatar guest={guest} size={20} />}
     />
   );

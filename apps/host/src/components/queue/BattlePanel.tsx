@@ -1,9 +1,4 @@
-import {
-  formatCount,
-  formatDuration,
-  getBattleRemainingMs,
-  getTrack,
-} from "@aux-populi/room-client";
+import { formatBattleDeadline, formatCount, getTrack } from "@aux-populi/room-client";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -58,10 +53,6 @@ export function BattlePanel({ onSelectTrack }: BattlePanelProps): ReactElement |
 
 function BattleCountdown(): ReactElement {
   const positionMs = usePlaybackPosition((state) => state.positionMs);
-  const title = useRoomState((state) => {
-    if (state.battle?.status === "decided") return "Voting closed";
-    const remainingMs = getBattleRemainingMs(state, positionMs);
-    return remainingMs === null ? "Voting open" : `Closes in ${formatDuration(remainingMs)}`;
-  });
+  const title = useRoomState((state) => formatBattleDeadline(state, positionMs));
   return <Chip title={title} leading={<Icon name="time-outline" size={16} />} />;
 }

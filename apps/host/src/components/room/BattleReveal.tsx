@@ -6,8 +6,6 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Artwork, Emoji, Gradient, Text } from "~/components/shared";
 import { useBattleReveal } from "~/hooks/room/useBattleReveal";
 
-import { markLeftToRight } from "./leftToRightText";
-
 /** Floats over the current tab without taking touches or moving its content. */
 export function BattleReveal(): ReactElement | null {
   const reveal = useBattleReveal();
@@ -30,7 +28,7 @@ export function BattleReveal(): ReactElement | null {
         <Artwork catalogId={reveal.catalogId} size={44} radius={10} />
         <View className="flex-1">
           <Text variant="action" tone="background" numberOfLines={2}>
-            {markLeftToRight(reveal.headline)}
+            {reveal.headline}
           </Text>
           <Text variant="detail" tone="background" isBold numberOfLines={1} className="text-left">
             {reveal.songTitle}

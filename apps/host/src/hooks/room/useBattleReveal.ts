@@ -1,4 +1,4 @@
-import { getRequesterName, getTrack } from "@aux-populi/room-client";
+import { getRequesterName, getTrack, isolateText } from "@aux-populi/room-client";
 import { useEffect, useState } from "react";
 import { AccessibilityInfo } from "react-native";
 
@@ -21,7 +21,9 @@ export function useBattleReveal(): BattleReveal | null {
   const winner = useRoomState((state) => getTrack(state, battle?.winnerTrackId));
   const winnerName = useRoomState((state) => winner && getRequesterName(state, winner));
   const headline =
-    battle && winnerName && `${winnerName} wins ${formatScore(battle.votesA, battle.votesB)}`;
+    battle &&
+    winnerName &&
+    `${isolateText(winnerName)} wins ${formatScore(battle.votesA, battle.votesB)}`;
 
   useEffect(() => {
     if (!battle || !headline) return;

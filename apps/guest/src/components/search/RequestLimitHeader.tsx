@@ -8,7 +8,7 @@ import { Notice } from "../shared/Notice";
 import { SectionHeading } from "../shared/SectionHeading";
 
 /** The heading of the search, with the requests left and the reason why none can be made. */
-export function RequestAllowance({ title }: { title: string }): ReactElement {
+export function RequestLimitHeader({ title }: { title: string }): ReactElement {
   const remainingCount = useRoomState(getRemainingRequestCount);
   const requestLimit = useRoomState(({ room }) => room.requestLimit);
   const isPaused = useRoomState(({ room }) => room.settings.areRequestsPaused);

@@ -4,7 +4,7 @@ import { useEffect, useState } from "react";
 import { useRoomState } from "./useRoomClient";
 
 /** Selects a value that depends on the playback position. The caller renders once a second. */
-export function usePlaybackValue<Value>(
+export function usePlaybackSelector<Value>(
   selector: (state: RoomState, positionMs: number) => Value,
 ): Value {
   const [nowMs, setNowMs] = useState(Date.now);

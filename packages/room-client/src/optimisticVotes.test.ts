@@ -1,0 +1,17 @@
+import { expect, it } from "vitest";
+
+import { getBattleTally } from "./optimisticVotes";
+import { createRoomState } from "./roomState";
+import { buildBattle, buildSnapshot } from "./test";
+
+const buildState = (overrides) => createRoomState(buildSnapshot(overrides));
+
+it("moves a pending battle vote from one track to the other", () => {
+  const state = buildState({
+    battle: buildBattle({ votesA: 2, votesB: 2 }),
+    viewer: { role: "guest", guestId: "maya", votedTrackIds: [], battleVoteTrackId: "a" },
+  });
+  const pendingVotes = [{ trackId: "b", battleId: "battle", isVoted: true }];
+  const actual = ["a", "b"].map((trackId) => getBattleTally(state, pendingVotes, trackId).votes);
+  expect(actual).toEqual([1, 3]);
+});
