@@ -2,14 +2,14 @@ import { getFailureCode } from "@aux-populi/api";
 import { useQueryClient } from "@tanstack/react-query";
 
 import { queryKeys } from "~/api/queryKeys";
+import { showRoomEndToast } from "~/components/room/roomEndToast";
 import { useApi } from "~/providers/SessionProvider";
 import { useOpenRoomState, useRoomSessionActions } from "~/room/roomHooks";
 
 import { useRetryableMutation, type RetryableMutation } from "./useRetryableMutation";
-import { showRoomEndToast } from "./useRoomLifecycle";
 
 /** Erases the open room. The route guard then leads from its screens to Home. */
-export function useEndRoom(): RetryableMutation {
+export function useEndRoom(onEnded?: () => void): RetryableMutation {
   const api = useApi();
   const queryClient = useQueryClient();
   const { closeRoom } = useRoomSessionActions();
@@ -27,5 +27,6 @@ export function useEndRoom(): RetryableMutation {
     queryClient.setQueryData(queryKeys.openRoom, null);
     closeRoom();
     showRoomEndToast("ended");
+    onEnded?.();
   });
 }

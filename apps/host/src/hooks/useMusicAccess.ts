@@ -4,7 +4,7 @@ import { useEffect } from "react";
 import { useServices } from "~/providers/ServicesProvider";
 import { checkMusicAccess, type MusicAccess } from "~/services/music/checkMusicAccess";
 
-import { useCompleteMusicLink } from "./useCompleteMusicLink";
+import { useSetMusicLinkStatus } from "./useSetMusicLinkStatus";
 
 export interface MusicAccessQuery {
   /** Undefined during the first check. */
@@ -17,7 +17,7 @@ export interface MusicAccessQuery {
 /** Also checks on the return from the system settings, and completes the link once it is ready. */
 export function useMusicAccess(): MusicAccessQuery {
   const { music } = useServices();
-  const completeMusicLink = useCompleteMusicLink();
+  const setMusicLinkStatus = useSetMusicLinkStatus();
   const { data, isFetching, refetch } = useQuery({
     queryKey: ["musicAccess"],
     queryFn: async () => ({
@@ -29,8 +29,8 @@ export function useMusicAccess(): MusicAccessQuery {
 
   const access = data?.access;
   useEffect(() => {
-    if (access === "ready") completeMusicLink();
-  }, [access, completeMusicLink]);
+    if (access === "ready") setMusicLinkStatus("linked");
+  }, [access, setMusicLinkStatus]);
 
   return {
     access,

@@ -1,7 +1,7 @@
 import { useSession } from "~/providers/SessionProvider";
 
+import { useForgetLibrary } from "./useForgetLibrary";
 import { useRetryableMutation, type RetryableMutation } from "./useRetryableMutation";
-import { useForgetLibrary } from "./useUnlinkMusic";
 
 /** Also forgets the library login, so that the next host on this device cannot use it. */
 export function useSignOut(): RetryableMutation {

@@ -5,6 +5,7 @@ import { useKeepAwake } from "expo-keep-awake";
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from "react";
 import { AppState } from "react-native";
 
+import { useMusicLinkStatus } from "~/hooks/useMusicLinkStatus";
 import { useServices } from "~/providers/ServicesProvider";
 import { useApi, useSession } from "~/providers/SessionProvider";
 
@@ -17,15 +18,18 @@ export function RoomSessionProvider({ children }: PropsWithChildren): ReactEleme
   const api = useApi();
   const token = useSession((state) => state.token);
   const isSignedOut = useSession((state) => state.status !== "loading" && state.token === null);
+  const isMusicLinkRequired = useMusicLinkStatus() === "required";
   const [manager] = useState(
     () => new RoomSessionManager({ services, api, storage: AsyncStorage }),
   );
 
   useEffect(() => {
     if (!token) return;
-    void manager.start(token);
+    // With no library, this phone could neither play a song nor answer a guest's search.
+    if (isMusicLinkRequired) manager.stop();
+    else void manager.start(token);
     return () => manager.stop();
-  }, [manager, token]);
+  }, [manager, token, isMusicLinkRequired]);
 
   useEffect(() => {
     if (isSignedOut) manager.closeRoom();

@@ -1,12 +1,14 @@
 import type { ReactElement } from "react";
 
+import { useForgetLibrary } from "~/hooks/useForgetLibrary";
 import { useLinkedServer } from "~/hooks/useLinkedServer";
-import { useUnlinkMusic } from "~/hooks/useUnlinkMusic";
+import { useRetryableMutation } from "~/hooks/useRetryableMutation";
 
 import { ConfirmedActionRow } from "./ConfirmedActionRow";
 
 export function MusicLinkRow(): ReactElement {
   const server = useLinkedServer();
+  const unlink = useRetryableMutation(useForgetLibrary());
   return (
     <ConfirmedActionRow
       emoji="🎧"
@@ -15,10 +17,10 @@ export function MusicLinkRow(): ReactElement {
       actionTitle="Relink"
       confirmation={{
         title: "Relink your music?",
-        message: "This phone forgets the current library. Any music stops until you link again.",
+        message: "This phone forgets the current library. An open room pauses and keeps its queue.",
         confirmTitle: "Relink music",
       }}
-      mutation={useUnlinkMusic()}
+      mutation={unlink}
     />
   );
 }

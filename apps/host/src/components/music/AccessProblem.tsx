@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
 import { Button, EmptyState } from "~/components/shared";
+import { useForgetLibrary } from "~/hooks/useForgetLibrary";
 import type { MusicAccessQuery } from "~/hooks/useMusicAccess";
 import { useRetryableMutation } from "~/hooks/useRetryableMutation";
-import { useServices } from "~/providers/ServicesProvider";
 
 import { LinkMusicLayout } from "./LinkMusicLayout";
 
@@ -26,9 +26,9 @@ interface AccessProblemProps {
 }
 
 export function AccessProblem({ problem, query }: AccessProblemProps): ReactElement {
-  const { music } = useServices();
+  const forgetLibrary = useForgetLibrary();
   const unlink = useRetryableMutation(async () => {
-    await music.unlinkLibrary();
+    await forgetLibrary();
     await query.recheckAccess();
   });
   return (

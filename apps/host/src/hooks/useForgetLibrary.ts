@@ -1,10 +1,12 @@
 import { useServices } from "~/providers/ServicesProvider";
 import { useRoomDefaults } from "~/room/roomHooks";
 
-import { useRetryableMutation, type RetryableMutation } from "./useRetryableMutation";
 import { useSetMusicLinkStatus } from "./useSetMusicLinkStatus";
 
-/** Returns a function that forgets this device's library and the playlist chosen from it. */
+/**
+ * Returns a function that forgets this device's library and the playlist chosen from it. The route
+ * guard then leads a signed-in host to Link Music.
+ */
 export function useForgetLibrary(): () => Promise<void> {
   const { music } = useServices();
   const setFallbackPlaylist = useRoomDefaults((defaults) => defaults.setFallbackPlaylist);
@@ -14,9 +16,4 @@ export function useForgetLibrary(): () => Promise<void> {
     setFallbackPlaylist(null);
     setMusicLinkStatus("required");
   };
-}
-
-/** The route guard then leads to Link Music. */
-export function useUnlinkMusic(): RetryableMutation {
-  return useRetryableMutation(useForgetLibrary());
 }
