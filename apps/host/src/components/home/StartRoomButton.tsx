@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import { useState, type ReactElement } from "react";
 
+import { SetListOffer } from "~/components/setList/SetListOffer";
 import { Button, ConfirmationSheet } from "~/components/shared";
 import { useEndRoom } from "~/hooks/useEndRoom";
 import { useIsRoomOpen } from "~/hooks/useIsRoomOpen";
@@ -8,10 +9,10 @@ import { useIsRoomOpen } from "~/hooks/useIsRoomOpen";
 export function StartRoomButton(): ReactElement {
   const router = useRouter();
   const isRoomOpen = useIsRoomOpen();
-  const endRoom = useEndRoom();
   const [isChoosing, setIsChoosing] = useState(false);
   const closeSheet = (): void => setIsChoosing(false);
   const openCreateRoom = (): void => router.navigate("/create-room");
+  const endRoom = useEndRoom(openCreateRoom);
 
   return (
     <>
@@ -32,13 +33,12 @@ export function StartRoomButton(): ReactElement {
         }}
         onClose={closeSheet}
       >
+        <SetListOffer onAccept={closeSheet} />
         <Button
           title="End it and start over"
           variant="inverseText"
           isBusy={endRoom.isPending}
-          onPress={() =>
-            endRoom.mutate(undefined, { onSuccess: openCreateRoom, onSettled: closeSheet })
-          }
+          onPress={() => endRoom.mutate(undefined, { onSettled: closeSheet })}
         />
       </ConfirmationSheet>
     </>

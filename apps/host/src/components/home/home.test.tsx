@@ -2,6 +2,7 @@ import { buildGuest, buildRoom, buildSnapshot, buildTrack } from "@aux-populi/ro
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { buildAccount } from "../../../dev/testing/FakeApi";
+import { buildPartySnapshot } from "../../../dev/testing/partySnapshot";
 import {
   advanceTime,
   createFakes,
@@ -112,6 +113,27 @@ describe("Home with a room", () => {
 
     await app.waitForRoute("/create-room");
     expect(app.api.room).toBeNull();
+  });
+
+  it("offers the set list before it ends the open room", async () => {
+    const app = await renderRoom("/", buildPartySnapshot());
+
+    await pressButton("Start Room");
+    await pressButton("Get the set list first");
+
+    await app.waitForRoute("/room/played");
+  });
+
+  it("continues to Create Room when Retry ends the open room", async () => {
+    const app = await renderRoom("/");
+    app.api.rejectRoute(endRoomRoute, "unavailable");
+    await pressButton("Start Room");
+    await pressButton("End it and start over");
+    app.api.resetHandlers();
+
+    await pressButton("Retry");
+
+    await app.waitForRoute("/create-room");
   });
 
   it("treats a room that is already erased as ended", async () => {

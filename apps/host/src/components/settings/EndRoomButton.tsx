@@ -1,17 +1,15 @@
-import { useRouter } from "expo-router";
 import { type ReactElement, useState } from "react";
 
+import { SetListOffer } from "~/components/setList/SetListOffer";
 import { Button, ConfirmationSheet } from "~/components/shared";
 import { useEndRoom } from "~/hooks/useEndRoom";
 import { useRoomState } from "~/room/roomHooks";
-import { getSetList } from "~/setList/setList";
 
 export function EndRoomButton(): ReactElement {
-  const router = useRouter();
   const roomName = useRoomState(({ room }) => room.name);
-  const hasSetList = useRoomState((state) => getSetList(state).length > 0);
   const endRoom = useEndRoom();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const closeSheet = (): void => setIsSheetVisible(false);
 
   return (
     <>
@@ -28,21 +26,12 @@ export function EndRoomButton(): ReactElement {
         confirmTitle="End Room"
         closeTitle="Keep partying"
         onConfirm={() => {
-          setIsSheetVisible(false);
+          closeSheet();
           endRoom.mutate();
         }}
-        onClose={() => setIsSheetVisible(false)}
+        onClose={closeSheet}
       >
-        {hasSetList && (
-          <Button
-            title="Get the set list first"
-            variant="inverseOutlined"
-            onPress={() => {
-              setIsSheetVisible(false);
-              router.push("/room/played");
-            }}
-          />
-        )}
+        <SetListOffer onAccept={closeSheet} />
       </ConfirmationSheet>
     </>
   );
