@@ -1,3 +1,5 @@
+import { buildRoom, buildSnapshot } from "@aux-populi/room-client/src/test";
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen } from "@testing-library/react-native";
 
 import { sessionTokenKey } from "~/stores/sessionStore";
@@ -45,6 +47,15 @@ describe("Account", () => {
 
     await app.waitForRoute("/welcome");
     expect(app.api.getRequestBodies("DELETE /account")).toHaveLength(1);
+  });
+
+  it("erases the carried-over theme with the account", async () => {
+    await renderRoom("/account", buildSnapshot({ room: buildRoom({ theme: "lagoon" }) }));
+
+    await pressButton(/Delete account/);
+    await pressButton("Delete everything");
+
+    expect(await AsyncStorage.getItem("roomDefaults")).not.toContain("lagoon");
   });
 
   it("deletes nothing on Cancel", async () => {
