@@ -1,6 +1,9 @@
 import { getFailureCode, getResponseData, type ApiClient, type HostAccount } from "@aux-populi/api";
+import withTimeout from "p-timeout";
 
 import { inactivePass, type Billing, type PassStatus } from "~/services/Billing";
+
+const storeTimeoutMs = 3_000;
 
 /** Sends the receipt of `pass` to the server. Resolves with null if `pass` is not active. */
 export async function submitReceipt(api: ApiClient, pass: PassStatus): Promise<HostAccount | null> {
@@ -13,7 +16,7 @@ export async function submitReceipt(api: ApiClient, pass: PassStatus): Promise<H
  * refused receipt must not block the host, so both resolve with null.
  */
 export async function syncReceipt(api: ApiClient, billing: Billing): Promise<HostAccount | null> {
-  const pass = await billing.status().catch(() => inactivePass);
+  const pass = await withTimeout(billing.status(), storeTimeoutMs).catch(() => inactivePass);
   try {
     return await submitReceipt(api, pass);
   } catch (error) {

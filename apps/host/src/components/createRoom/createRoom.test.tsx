@@ -126,6 +126,17 @@ describe("Create Room", () => {
     expect(app.api.room?.cap).toBe(8);
   });
 
+  it("creates the room when the store never responds", async () => {
+    const fakes = createFakes();
+    jest.spyOn(fakes.billing, "status").mockReturnValue(new Promise(() => undefined));
+    const app = await renderCreateRoom(fakes);
+
+    await submitRoom();
+    await advanceTime(5_000);
+
+    await app.waitForRoute("/room/share");
+  });
+
   it("carries over the last room's theme and settings, but not its lock", async () => {
     const settings = { ...buildRoom().settings, isExplicitBlocked: true, isLocked: true };
     const app = await renderRoom(

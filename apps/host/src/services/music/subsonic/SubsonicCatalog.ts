@@ -1,9 +1,10 @@
+import withTimeout from "p-timeout";
+
 import { MusicError } from "../MusicError";
 import { maxSearchResultCount } from "../MusicService";
 import { SongIndex } from "../search/SongIndex";
 import type { SubsonicClient } from "./SubsonicClient";
 import type { SubsonicSong } from "./SubsonicSong";
-import { waitAtMost } from "./waitAtMost";
 
 // One page is indexed per response, so the JavaScript thread is free between pages.
 const pageSize = 500;
@@ -56,7 +57,7 @@ export class SubsonicCatalog {
     }
     const matches = this.index.searchSongs(term);
     if (matches.length > 0) return matches;
-    await waitAtMost(indexing, indexingTimeoutMs);
+    await withTimeout(indexing, indexingTimeoutMs, () => undefined);
     return this.index.searchSongs(term);
   }
 

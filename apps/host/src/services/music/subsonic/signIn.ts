@@ -1,5 +1,6 @@
 import { md5 } from "@noble/hashes/legacy";
 import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils";
+import withTimeout from "p-timeout";
 
 import { getMusicErrorCode, MusicError, type MusicErrorCode } from "../MusicError";
 import type { LibraryLogin } from "../MusicService";
@@ -13,7 +14,6 @@ import {
   subsonicErrorCodes,
   toMusicError,
 } from "./sendRequest";
-import { waitAtMost } from "./waitAtMost";
 
 const probeTimeoutMs = 5000;
 // The wait for a preferred candidate once another has answered. TLS to a plain HTTP port can hang.
@@ -55,7 +55,8 @@ async function findBaseUrl(address: string): Promise<string> {
     const probes = candidates.map(async (baseUrl) => {
       const errorCode = await sendPing(baseUrl, {}).then(() => null, getMusicErrorCode);
       errorCodes.set(baseUrl, errorCode);
-      if (errorCode === null) resolve(waitAtMost(Promise.all(probes), preferredProbeTimeoutMs));
+      if (errorCode === null)
+        void withTimeout(Promise.all(probes), preferredProbeTimeoutMs, resolve);
     });
     void Promise.all(probes).then(() => resolve());
   });
