@@ -1,8 +1,8 @@
 import { expect, it } from "vitest";
 
-import { getBattleTally } from "./optimisticVotes";
+import { getBattleTally, getTrackTally } from "./optimisticVotes";
 import { createRoomState } from "./roomState";
-import { buildBattle, buildSnapshot } from "./test";
+import { buildBattle, buildSnapshot, buildTrack } from "./test";
 
 const buildState = (overrides) => createRoomState(buildSnapshot(overrides));
 
@@ -14,4 +14,11 @@ it("moves a pending battle vote from one track to the other", () => {
   const pendingVotes = [{ trackId: "b", battleId: "battle", isVoted: true }];
   const actual = ["a", "b"].map((trackId) => getBattleTally(state, pendingVotes, trackId).votes);
   expect(actual).toEqual([1, 3]);
+});
+
+it("applies the latest of several pending votes on a track", () => {
+  const track = buildTrack("a", { votes: 2 });
+  const pendingVotes = [true, false].map((isVoted) => ({ trackId: "a", isVoted }));
+  const actual = getTrackTally(buildState({ tracks: [track] }), pendingVotes, track);
+  expect(actual).toEqual({ votes: 2, isVoted: false });
 });

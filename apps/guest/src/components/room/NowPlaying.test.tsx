@@ -23,6 +23,16 @@ describe("Now Playing", () => {
     expect(getProgress()).toBeGreaterThanOrEqual(50);
   });
 
+  it("shows the right progress on a phone whose clock is an hour fast", async () => {
+    const serverTime = new Date(Date.now() - 3_600_000).toISOString();
+    const room = { nowPlayingId: "long", positionMs: 1_800_000, positionReportedAt: serverTime };
+    const tracks = [buildTrack("long", { status: "playing", durationMs: 7_200_000 })];
+
+    await renderRoom({ room, tracks, serverTime });
+
+    expect(getProgress()).toBe(25);
+  });
+
   it("holds the progress while paused", async () => {
     const room = { nowPlayingId: "now", isPlaying: false, positionMs: 45_000 };
     await renderRoom({ room, tracks: [playingTrack] });
