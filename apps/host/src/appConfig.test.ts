@@ -53,6 +53,15 @@ describe("the native config", () => {
     expect(JSON.stringify(application.activity)).toContain('"android:scheme":"auxpopuli"');
   });
 
+  it("does not mirror the English layout in a right-to-left locale", () => {
+    const androidStrings = android.strings.resources.string as { $: { name: string }; _: string }[];
+
+    const actual = androidStrings.find(({ $ }) => $.name === "ExpoLocalization_supportsRTL");
+
+    expect(actual?._).toBe("false");
+    expect(ios.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+  });
+
   it("excludes the app's data from Android backups", () => {
     expect(application.$["android:allowBackup"]).toBe("false");
   });
