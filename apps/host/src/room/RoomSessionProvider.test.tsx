@@ -3,6 +3,7 @@ import { useKeepAwake } from "expo-keep-awake";
 import { useEffect, type PropsWithChildren } from "react";
 import { AppState } from "react-native";
 
+import { QueryProvider } from "~/providers/QueryProvider";
 import { ServicesProvider } from "~/providers/ServicesProvider";
 import { SessionProvider, useSession } from "~/providers/SessionProvider";
 
@@ -35,9 +36,11 @@ async function renderOpenRoom(server = new ScriptedRoom([{ ...trackA, status: "p
   };
   const wrapper = ({ children }: PropsWithChildren) => (
     <ServicesProvider services={services}>
-      <SessionProvider>
-        <RoomSessionProvider>{children}</RoomSessionProvider>
-      </SessionProvider>
+      <QueryProvider>
+        <SessionProvider>
+          <RoomSessionProvider>{children}</RoomSessionProvider>
+        </SessionProvider>
+      </QueryProvider>
     </ServicesProvider>
   );
   const { result } = renderHook(
@@ -89,10 +92,10 @@ describe("the screen", () => {
 });
 
 it("probes the socket when the app returns to the foreground", async () => {
+  const addAppStateListener = jest.mocked(AppState.addEventListener).mockClear();
   const { server } = await renderOpenRoom();
-  const [, handleAppState] = jest.mocked(AppState.addEventListener).mock.lastCall!;
 
-  act(() => handleAppState("active"));
+  act(() => addAppStateListener.mock.calls.forEach(([, listener]) => listener("active")));
 
   expect(server.heartbeatCount).toBe(1);
 });

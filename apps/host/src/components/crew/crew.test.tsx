@@ -27,6 +27,14 @@ describe("Crew", () => {
     expect(screen.getByTestId("guest-name")).toHaveTextContent("Maya");
   });
 
+  it("shows each guest's join time", async () => {
+    const guests = [buildGuest("Maya", { joinedAt: "2031-03-15T20:04:00" })];
+
+    await renderRoom("/room/crew", buildSnapshot({ guests }));
+
+    expect(screen.getByText("Joined 8:04 PM")).toBeOnTheScreen();
+  });
+
   it("shows a third win and the exclusion that follows it", async () => {
     const room = buildRoom({ mode: "battle", excludedGuestId: "Theo" });
 

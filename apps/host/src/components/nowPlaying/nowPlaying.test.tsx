@@ -1,5 +1,6 @@
 import { buildRoom, buildSnapshot } from "@aux-populi/room-client/src/test";
 import { act, screen } from "@testing-library/react-native";
+import * as Haptics from "expo-haptics";
 
 import { buildPartySnapshot } from "../../../dev/testing/partySnapshot";
 import { advanceTime, createFakes, pressButton, renderRoom } from "../../../dev/testing/renderApp";
@@ -66,6 +67,15 @@ describe("Now Playing", () => {
     await pressButton("Skip");
 
     expect(screen.getByRole("heading", { name: "Orbit Me" })).toBeOnTheScreen();
+  });
+
+  it.each(["Skip", "Add to favorites"])("gives haptic feedback on %s", async (buttonName) => {
+    await renderSkippableRoom();
+    const playImpact = jest.spyOn(Haptics, "impactAsync").mockClear();
+
+    await pressButton(buttonName);
+
+    expect(playImpact).toHaveBeenCalledTimes(1);
   });
 
   it("adds the song to the favorites", async () => {

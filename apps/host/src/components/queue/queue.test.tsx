@@ -79,6 +79,18 @@ describe("Queue", () => {
     expect(getPayloads(server, "remove")).toEqual([{ trackId: "limelight", shouldBlock }]);
   });
 
+  it.each([
+    ["Remove", false],
+    ["Remove and block", true],
+  ])("sends remove for %s on a swiped row", async (buttonName, shouldBlock) => {
+    const { server } = await renderRoom("/room/queue", buildPartySnapshot());
+    fireEvent(getRow("Limelight"), "swipeableOpenStartDrag");
+
+    await pressButton(buttonName);
+
+    expect(getPayloads(server, "remove")).toEqual([{ trackId: "limelight", shouldBlock }]);
+  });
+
   it("offers Retry when a removal fails", async () => {
     const { server } = await renderRoom("/room/queue", buildPartySnapshot());
     rejectCommands(server, "remove", "unavailable");
