@@ -1,12 +1,13 @@
 import { useQuery } from "@tanstack/react-query";
 
+import { queryKeys } from "~/api/queryKeys";
 import { useServices } from "~/providers/ServicesProvider";
-import type { LibraryLogin } from "~/services/music/MusicService";
+import type { LinkedServer } from "~/services/music/MusicService";
 
-export function useLinkedServer(): Pick<LibraryLogin, "address" | "username"> | null {
+export function useLinkedServer(): LinkedServer | null {
   const { music } = useServices();
   const { data } = useQuery({
-    queryKey: ["music", "linkedServer"],
+    queryKey: [...queryKeys.library, "linkedServer"],
     queryFn: () => music.getLinkedServer(),
   });
   return data ?? null;

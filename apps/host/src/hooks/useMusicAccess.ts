@@ -1,15 +1,17 @@
 import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 
+import { queryKeys } from "~/api/queryKeys";
 import { useServices } from "~/providers/ServicesProvider";
 import { checkMusicAccess, type MusicAccess } from "~/services/music/checkMusicAccess";
+import type { LinkedServer } from "~/services/music/MusicService";
 
 import { useSetMusicLinkStatus } from "./useSetMusicLinkStatus";
 
 export interface MusicAccessQuery {
   /** Undefined during the first check. */
   access: MusicAccess | undefined;
-  linkedServer: { address: string; username: string } | null;
+  linkedServer: LinkedServer | null;
   isChecking: boolean;
   recheckAccess: () => Promise<unknown>;
 }
@@ -19,7 +21,7 @@ export function useMusicAccess(): MusicAccessQuery {
   const { music } = useServices();
   const setMusicLinkStatus = useSetMusicLinkStatus();
   const { data, isFetching, refetch } = useQuery({
-    queryKey: ["musicAccess"],
+    queryKey: queryKeys.musicAccess,
     queryFn: async () => ({
       access: await checkMusicAccess(music),
       linkedServer: await music.getLinkedServer().catch(() => null),

@@ -10,7 +10,7 @@ export function useSetMusicLinkStatus(): (status: MusicLinkStatus) => void {
   const queryClient = useQueryClient();
   return useCallback(
     (status) => {
-      queryClient.removeQueries({ queryKey: ["music"] });
+      queryClient.removeQueries({ queryKey: queryKeys.library });
       queryClient.setQueryData(queryKeys.musicLink, status);
     },
     [queryClient],

@@ -1,6 +1,7 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useDebounce } from "use-debounce";
 
+import { queryKeys } from "~/api/queryKeys";
 import { useServices } from "~/providers/ServicesProvider";
 import type { LibrarySong } from "~/services/music/MusicService";
 
@@ -16,7 +17,7 @@ export function useSongSearch(typedText: string): SongSearch {
   const { music } = useServices();
   const [term] = useDebounce(typedText.trim(), debounceMs);
   const query = useQuery({
-    queryKey: ["music", "search", term],
+    queryKey: [...queryKeys.library, "search", term],
     queryFn: () => music.search(term),
     enabled: term !== "",
     placeholderData: term === "" ? undefined : keepPreviousData,

@@ -11,7 +11,7 @@ import type { FallbackProblem } from "./playbackStore";
 /** More songs than a room plays in its 24 hours, so the sample is never exhausted early. */
 const randomSongCount = 500;
 export const maxAttemptCount = 10;
-export const attemptDelayMs = 1_000;
+const attemptDelayMs = 1_000;
 export const problemRetryDelayMs = 15_000;
 const temporaryRejectionMs = 60_000;
 const temporaryRejectionCodes: FailureCode[] = ["song_in_cooldown", "song_queued", "song_playing"];

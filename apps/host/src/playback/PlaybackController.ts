@@ -23,7 +23,7 @@ import {
 import { SongPreloader } from "./SongPreloader";
 import { TrackPlayer } from "./TrackPlayer";
 
-export const maxUnplayableTrackCount = 3;
+const maxUnplayableTrackCount = 3;
 
 /** The part of the player's state that survives an app restart. */
 export interface SavedPlayer {

@@ -2,8 +2,8 @@ import type { RoomClient, RoomState } from "@aux-populi/room-client";
 
 import type { Advance } from "./localOrder";
 
-export const positionReportIntervalMs = 5_000;
-export const reportRetryDelayMs = 1_000;
+const positionReportIntervalMs = 5_000;
+const reportRetryDelayMs = 1_000;
 
 /** What the server must be told about the player. */
 export interface PlayerReport {

@@ -4,7 +4,7 @@ import { shallow } from "zustand/vanilla/shallow";
 import { maxPreloadedSongCount, type MusicService } from "~/services/music/MusicService";
 
 /** `preloadSongs` retries failed downloads only when it is called again. */
-export const preloadRetryIntervalMs = 30_000;
+const preloadRetryIntervalMs = 30_000;
 
 /** Keeps the current track and the next three downloaded. */
 export class SongPreloader {

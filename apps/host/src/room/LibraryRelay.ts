@@ -9,7 +9,7 @@ export const maxConcurrentSearchCount = 4;
 /** Covers share the Wi-Fi with the audio stream. */
 export const maxConcurrentArtworkCount = 3;
 /** A request behind a longer backlog would time out on the server before it was answered. */
-export const maxPendingRequestCount = 200;
+const maxPendingRequestCount = 200;
 
 export interface LibraryRelayOptions {
   roomId: string;

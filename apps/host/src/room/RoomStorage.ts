@@ -5,7 +5,7 @@ import type { Advance } from "~/playback/localOrder";
 import type { SavedPlayer } from "~/playback/PlaybackController";
 import type { CrashReporter } from "~/services/CrashReporter";
 
-export const saveIntervalMs = 5_000;
+const saveIntervalMs = 5_000;
 
 // Change the version when the saved shape changes: the room then reopens from the server.
 const roomKey = "openRoom.v1";

@@ -6,7 +6,7 @@ import type { CrashReporter } from "./CrashReporter";
  * Keeps an allowlist of fields. Messages, breadcrumbs and requests can quote a guest name, a token
  * or a library URL, so a report has the error's type and stack but not its message.
  */
-export function anonymizeEvent(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
+function anonymizeEvent(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
   const { os, device } = event.contexts ?? {};
   return {
     type: event.type,

@@ -2,7 +2,8 @@ import { type ReactElement, useRef } from "react";
 import type Svg from "react-native-svg";
 
 import { RoomScreen } from "~/components/room/RoomScreen";
-import { AccessNotice, CodeExpiry } from "~/components/share/AccessNotice";
+import { AccessNotice } from "~/components/share/AccessNotice";
+import { CodeExpiry } from "~/components/share/CodeExpiry";
 import { InviteButtons } from "~/components/share/InviteButtons";
 import { InviteCard } from "~/components/share/InviteCard";
 import { Header, IconButton } from "~/components/shared";

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from "react";
 import { Modal } from "react-native";
 
+import { AddSongIcon } from "~/components/search/AddSongIcon";
 import { SongSearch } from "~/components/search/SongSearch";
 import {
   CardRow,
   Header,
-  Icon,
   IconButton,
   Screen,
   Section,
@@ -63,7 +63,7 @@ export function SeedField({ seed, onChange }: SeedFieldProps): ReactElement {
             header={<Header title="First song" isModal onBack={closeSearch} />}
           >
             <SongSearch
-              renderAccessory={() => <Icon name="add-circle-outline" size={28} tone="primary" />}
+              renderAccessory={() => <AddSongIcon />}
               onSelect={(song) => {
                 onChange(song);
                 closeSearch();

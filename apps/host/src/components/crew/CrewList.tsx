@@ -6,6 +6,7 @@ import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { passRoomCap } from "~/components/pass/passTerms";
 import { Button, CardRow, EmptyState, SkeletonRows, useIsShortWindow } from "~/components/shared";
 import { useIsConnecting } from "~/hooks/room/useConnection";
 import { useAccount } from "~/hooks/useAccount";
@@ -52,7 +53,7 @@ function PassUpsell(): ReactElement | null {
       <CardRow
         emoji="🎟️"
         title="Expecting a bigger crowd?"
-        subtitle="Party Pass fits 150 next time."
+        subtitle={`Party Pass fits ${passRoomCap} next time.`}
         onPress={() => router.push("/party-pass")}
       />
     </View>

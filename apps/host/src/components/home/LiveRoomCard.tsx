@@ -5,7 +5,8 @@ import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
 import { Chip, Gradient, Icon, SongRow, Text, useIsShortWindow } from "~/components/shared";
-import { useOpenRoomState, usePlayback, useRoomStore } from "~/room/roomHooks";
+import { useIsReconnecting } from "~/hooks/room/useConnection";
+import { useOpenRoomState, usePlayback } from "~/room/roomHooks";
 
 import { ExpiryCountdown } from "./ExpiryCountdown";
 
@@ -13,7 +14,7 @@ export function LiveRoomCard({ room }: { room: Room }): ReactElement {
   const router = useRouter();
   const isShortWindow = useIsShortWindow();
   const guestCount = useOpenRoomState((state) => getActiveGuests(state).length);
-  const isOffline = useRoomStore((state) => state.status === "reconnecting");
+  const isOffline = useIsReconnecting();
 
   return (
     <Pressable
@@ -27,7 +28,7 @@ export function LiveRoomCard({ room }: { room: Room }): ReactElement {
       >
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <Chip isSolid title={isOffline ? "Offline" : "● Live"} />
-          <ExpiryCountdown expiresAt={room.expiresAt} />
+          <ExpiryCountdown />
         </View>
         <View className="gap-1">
           <Text

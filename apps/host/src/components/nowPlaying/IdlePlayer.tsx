@@ -4,13 +4,14 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { Button, EmptyState } from "~/components/shared";
+import { useIsPlaybackDevice } from "~/hooks/room/useIsPlaybackDevice";
 import { usePlayback, useRoomActions } from "~/room/roomHooks";
 
 export function IdlePlayer(): ReactElement {
   const router = useRouter();
   const { play, pause } = useRoomActions();
   const isPaused = usePlayback((state) => state.isPaused);
-  const isOtherDevice = usePlayback(({ problem }) => problem === "otherDevice");
+  const isPlaybackDevice = useIsPlaybackDevice();
   const waitingCount = usePlayback(({ upcomingTracks }) => upcomingTracks.length);
   const openSearch = (): void => router.push("/room/search");
 
@@ -22,7 +23,7 @@ export function IdlePlayer(): ReactElement {
         title="The music is on hold."
         message={`Requests pile up until you press Play.${waitingText}`}
       >
-        <Button title="Play" icon="play" isDisabled={isOtherDevice} onPress={play} />
+        <Button title="Play" icon="play" isDisabled={!isPlaybackDevice} onPress={play} />
         <Button title="Add a song" variant="text" onPress={openSearch} />
       </EmptyState>
     );
@@ -49,7 +50,7 @@ export function IdlePlayer(): ReactElement {
           variant="tonal"
           isCompact
           className="flex-1"
-          isDisabled={isOtherDevice}
+          isDisabled={!isPlaybackDevice}
           onPress={pause}
         />
       </View>

@@ -2,16 +2,13 @@ import type { ComponentProps, ReactElement } from "react";
 import { useDebounce } from "use-debounce";
 
 import { IconButton, playHaptic } from "~/components/shared";
+import { useIsPlaybackDevice } from "~/hooks/room/useIsPlaybackDevice";
 import { usePlayback, useRoomActions } from "~/room/roomHooks";
 
 /** A double tap, or a tap just as a song ends, must not skip the song that follows. */
 const skipGuardMs = 600;
 
 type ButtonStyleProps = Pick<ComponentProps<typeof IconButton>, "size" | "variant">;
-
-function useIsOtherDevice(): boolean {
-  return usePlayback(({ problem }) => problem === "otherDevice");
-}
 
 export function PlayPauseButton(props: ButtonStyleProps): ReactElement {
   const { play, pause } = useRoomActions();
@@ -22,7 +19,7 @@ export function PlayPauseButton(props: ButtonStyleProps): ReactElement {
       icon={isPaused ? "play" : "pause"}
       accessibilityLabel={isPaused ? "Play" : "Pause"}
       isBusy={isLoading}
-      isDisabled={useIsOtherDevice()}
+      isDisabled={!useIsPlaybackDevice()}
       onPress={() => {
         playHaptic("selection");
         if (isPaused) play();
@@ -43,7 +40,7 @@ export function SkipButton({
     <IconButton
       icon="play-skip-forward"
       accessibilityLabel="Skip"
-      isDisabled={useIsOtherDevice()}
+      isDisabled={!useIsPlaybackDevice()}
       isInert={settledTrackId !== trackId}
       onPress={() => {
         playHaptic("impact");

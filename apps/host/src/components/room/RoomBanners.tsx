@@ -2,11 +2,12 @@ import { formatMinutes } from "@aux-populi/room-client";
 import type { ReactElement } from "react";
 
 import { Banner } from "~/components/shared";
+import { useIsReconnecting } from "~/hooks/room/useConnection";
 import { useExpiryWarning } from "~/hooks/room/useExpiryWarning";
-import { usePlayback, useRoomStore } from "~/room/roomHooks";
+import { usePlayback } from "~/room/roomHooks";
 
 export function OfflineBanner(): ReactElement | null {
-  const isOffline = useRoomStore(({ status }) => status === "reconnecting");
+  const isOffline = useIsReconnecting();
   const isPlaying = usePlayback(({ status }) => status === "playing" || status === "loading");
   if (!isOffline) return null;
   const message = `You're offline. ${isPlaying ? "The music keeps playing." : "Reconnecting…"}`;

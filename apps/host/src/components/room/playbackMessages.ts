@@ -9,6 +9,6 @@ export const playbackProblemMessages: Record<PlaybackProblem, string> = {
 };
 
 export const fallbackProblemMessages: Record<FallbackProblem, string> = {
-  noEligibleSong: "Keep the music going found no song that fits your house rules.",
-  sourceUnavailable: "Keep the music going can't load its songs.",
+  noEligibleSong: "Auto pick found no song that fits your house rules.",
+  sourceUnavailable: "Auto pick can't load its songs.",
 };

@@ -1,8 +1,11 @@
 import type { TrackStatus } from "@aux-populi/api";
+import { getActiveTrack } from "@aux-populi/room-client";
 import type { ReactElement } from "react";
 
-import { Chip, Icon } from "~/components/shared";
+import { Chip } from "~/components/shared";
 import { useRoomState } from "~/room/roomHooks";
+
+import { AddSongIcon } from "./AddSongIcon";
 
 const statusTitles: Partial<Record<TrackStatus, string>> = {
   queued: "Queued",
@@ -12,11 +15,7 @@ const statusTitles: Partial<Record<TrackStatus, string>> = {
 
 /** The end of a search result: where the song is in the room, or an add icon. */
 export function SongStatus({ catalogId }: { catalogId: string }): ReactElement {
-  const title = useRoomState(({ tracks }) =>
-    Object.values(tracks)
-      .filter((track) => track.catalogId === catalogId)
-      .map((track) => statusTitles[track.status])
-      .find(Boolean),
-  );
-  return title ? <Chip title={title} /> : <Icon name="add-circle" size={30} tone="primary" />;
+  const status = useRoomState((state) => getActiveTrack(state, catalogId)?.status);
+  const title = status && statusTitles[status];
+  return title ? <Chip title={title} /> : <AddSongIcon />;
 }

@@ -1,8 +1,7 @@
 import { getActiveGuests } from "@aux-populi/room-client";
-import { format } from "date-fns";
 import type { ReactElement } from "react";
 
-import { Banner, Text } from "~/components/shared";
+import { Banner } from "~/components/shared";
 import { useRoomState } from "~/room/roomHooks";
 
 /** Says why the code would let nobody in. */
@@ -16,14 +15,5 @@ export function AccessNotice(): ReactElement | null {
       icon={isLocked ? "lock-closed" : "people"}
       message={`The room is ${isLocked ? "locked" : "full"}. Nobody new can join.`}
     />
-  );
-}
-
-export function CodeExpiry(): ReactElement {
-  const expiresAt = useRoomState(({ room }) => room.expiresAt);
-  return (
-    <Text variant="caption" tone="muted" className="text-center">
-      This code works until {format(expiresAt, "EEEE 'at' p")}.
-    </Text>
   );
 }

@@ -5,6 +5,7 @@ import { Image } from "expo-image";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
+import { queryKeys } from "~/api/queryKeys";
 import { useServices } from "~/providers/ServicesProvider";
 
 import { Gradient } from "./Gradient";
@@ -23,7 +24,7 @@ export function Artwork({ catalogId, size, radius = radii.row }: ArtworkProps): 
   const { music } = useServices();
   const artworkSize: ArtworkSize = size > smallArtworkMaxSize ? "large" : "small";
   const { data: source, isError } = useQuery({
-    queryKey: ["music", "artwork", catalogId, artworkSize],
+    queryKey: [...queryKeys.library, "artwork", catalogId, artworkSize],
     queryFn: () => music.getArtworkSource(catalogId, artworkSize),
     staleTime: Infinity,
   });

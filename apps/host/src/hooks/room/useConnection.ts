@@ -9,3 +9,8 @@ export function useIsOnline(): boolean {
 export function useIsConnecting(): boolean {
   return useRoomStore((state) => state.status === "connecting");
 }
+
+/** True from a failed or lost connection until the next snapshot. */
+export function useIsReconnecting(): boolean {
+  return useRoomStore((state) => state.status === "reconnecting");
+}

@@ -1,11 +1,11 @@
 import { minutesToMilliseconds } from "date-fns";
-import { useEffect, useState } from "react";
 import { create } from "zustand";
 
-import { useRoomState, useRoomStore } from "~/room/roomHooks";
+import { useRoomState } from "~/room/roomHooks";
+
+import { useRoomRemainingMs } from "./useRoomRemainingMs";
 
 const warningThresholdsMs = [10, 60].map(minutesToMilliseconds);
-const refreshIntervalMs = 15_000;
 
 // Outside the component, because each tab mounts its own banner.
 const useDismissal = create<{ warningId: string | null }>(() => ({ warningId: null }));
@@ -19,15 +19,9 @@ interface ExpiryWarning {
 /** Returns a warning from 60 minutes before the room expires, and again from 10 minutes. */
 export function useExpiryWarning(): ExpiryWarning | null {
   const expiresAt = useRoomState(({ room }) => room.expiresAt);
-  const clockOffsetMs = useRoomStore((state) => state.clockOffsetMs);
+  const remainingMs = useRoomRemainingMs();
   const dismissedWarningId = useDismissal((state) => state.warningId);
-  const [deviceTimeMs, setDeviceTimeMs] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setDeviceTimeMs(Date.now()), refreshIntervalMs);
-    return () => clearInterval(timer);
-  }, []);
 
-  const remainingMs = Date.parse(expiresAt) - (deviceTimeMs + clockOffsetMs);
   const thresholdMs = warningThresholdsMs.find((candidateMs) => remainingMs <= candidateMs);
   const warningId = `${expiresAt}/${thresholdMs}`;
   if (thresholdMs === undefined || warningId === dismissedWarningId) return null;

@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { playHaptic } from "~/components/shared";
+import { queryKeys } from "~/api/queryKeys";
 import { useServices } from "~/providers/ServicesProvider";
 
 import { useRoomMutation } from "./useRoomMutation";
@@ -12,7 +13,7 @@ interface Favorite {
 }
 
 function getQueryKey(catalogId: string): string[] {
-  return ["music", "favorite", catalogId];
+  return [...queryKeys.library, "favorite", catalogId];
 }
 
 export function useFavorite(catalogId: string): Favorite {

@@ -29,7 +29,7 @@ export interface Playlist {
 export type MusicPermission = "granted" | "undetermined" | "denied" | "unreachable";
 
 /** How a host links the service: a system permission prompt, or a library server form. */
-export type LinkMethod = "permissionPrompt" | "libraryServer";
+type LinkMethod = "permissionPrompt" | "libraryServer";
 
 export interface LibraryLogin {
   /** As typed: the scheme is optional, and a port, sub-path or trailing slash is accepted. */
@@ -40,8 +40,10 @@ export interface LibraryLogin {
   isInsecurePasswordAllowed?: boolean;
 }
 
+export type LinkedServer = Pick<LibraryLogin, "address" | "username">;
+
 /** What the lock screen shows while a song plays. */
-export interface SongMetadata {
+interface SongMetadata {
   title: string;
   artist: string;
 }
@@ -89,7 +91,7 @@ export interface MusicService {
   /** Stops playback and forgets the credentials, the catalog and the downloads. */
   unlinkLibrary(): Promise<void>;
   /** The address and username of the linked library server, or null if there is none. */
-  getLinkedServer(): Promise<Pick<LibraryLogin, "address" | "username"> | null>;
+  getLinkedServer(): Promise<LinkedServer | null>;
 
   /** Returns at most `maxSearchResultCount` songs, best match first, and none for a blank term. */
   search(term: string): Promise<LibrarySong[]>;

@@ -6,6 +6,7 @@ import type {
   ArtworkSource,
   LibraryLogin,
   LibrarySong,
+  LinkedServer,
   MusicPermission,
   MusicService,
   PlaybackListener,
@@ -84,7 +85,7 @@ export class SubsonicMusicService implements MusicService {
     this.cache.clearSongs();
   }
 
-  async getLinkedServer(): Promise<Pick<LibraryLogin, "address" | "username"> | null> {
+  async getLinkedServer(): Promise<LinkedServer | null> {
     const credentials = (await this.findLibrary())?.client.credentials;
     if (!credentials) return null;
     return { address: credentials.baseUrl, username: credentials.authentication.u };
