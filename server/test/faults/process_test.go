@@ -11,6 +11,7 @@ import (
 
 	"auxpopuli/server/internal/protocol"
 	"auxpopuli/server/internal/sockettest"
+	"auxpopuli/server/test/cluster"
 )
 
 const burstGuestCount, burstRoundCount = 8, 40
@@ -22,6 +23,16 @@ func sendUntilMidBurst(t *testing.T, votes []command) {
 	sendAll(votes[:half])
 	requireResults(t, votes[:burstGuestCount], "")
 	sendAll(votes[half:])
+}
+
+func startVoteBurst(t *testing.T) (*party, *cluster.Instance, []command) {
+	t.Helper()
+	d := createDeployment(t)
+	instance := d.startInstance()
+	p := d.startParty(instance, burstGuestCount)
+	votes := p.buildVoteRounds(burstRoundCount)
+	sendUntilMidBurst(t, votes)
+	return p, instance, votes
 }
 
 // filterAcknowledged returns the commands that have succeeded on their sender's current socket.
@@ -45,17 +56,13 @@ func requireCloseCode(t *testing.T, members []*member, expected protocol.CloseCo
 
 func TestKillDuringVoteBurstLosesNoAcknowledgedVote(t *testing.T) {
 	t.Parallel()
-	d := createDeployment(t)
-	instance := d.startInstance()
-	p := d.startParty(instance, burstGuestCount)
-	votes := p.buildVoteRounds(burstRoundCount)
-	sendUntilMidBurst(t, votes)
+	p, instance, votes := startVoteBurst(t)
 
 	require.NoError(t, instance.Kill())
 
 	requireCloseCode(t, p.listMembers(), websocket.CloseAbnormalClosure)
-	require.Subset(t, d.listStoredVotes(), convertVotes(filterAcknowledged(t, votes)))
-	connectAll(t, p.listMembers(), d.startInstance())
+	require.Subset(t, p.listStoredVotes(), convertVotes(filterAcknowledged(t, votes)))
+	connectAll(t, p.listMembers(), p.startInstance())
 	executeAll(t, votes)
 	p.requireConsistency(votes...)
 }
@@ -82,17 +89,13 @@ func TestRequestRepeatedAfterRestartIsNotAppliedTwice(t *testing.T) {
 
 func TestSIGTERMAcknowledgesEveryStoredVoteAndClosesWithReconnectCode(t *testing.T) {
 	t.Parallel()
-	d := createDeployment(t)
-	instance := d.startInstance()
-	p := d.startParty(instance, burstGuestCount)
-	votes := p.buildVoteRounds(burstRoundCount)
-	sendUntilMidBurst(t, votes)
+	p, instance, votes := startVoteBurst(t)
 
 	require.NoError(t, instance.Terminate())
 
 	requireCloseCode(t, p.listMembers(), protocol.CloseCodeRestarting)
 	acknowledged := filterAcknowledged(t, votes)
-	connectAll(t, p.listMembers(), d.startInstance())
+	connectAll(t, p.listMembers(), p.startInstance())
 	p.requireConsistency(acknowledged...)
 }
 
