@@ -108,7 +108,7 @@ export class HostApp {
   }
 
   /** Calls a control of the preview's fake store, apps/host/dev/billing/FakeBilling.ts. */
-  async controlBilling(control: BillingControl, value: string): Promise<void> {
+  async callBillingControl(control: BillingControl, value: string): Promise<void> {
     await this.page.evaluate(`auxPopuliDev.billing.${control}(${JSON.stringify(value)})`);
   }
 

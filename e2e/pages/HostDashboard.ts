@@ -64,10 +64,6 @@ export class HostDashboard {
     await this.getButton("Back").click();
   }
 
-  async goHome(): Promise<void> {
-    await this.pressPlayerButton("Home");
-  }
-
   async play(): Promise<void> {
     await this.pressPlayerButton("Play");
   }
@@ -120,12 +116,16 @@ export class HostDashboard {
 
   /** Returns the titles of the rendered rows on the Queue tab. Use it with `expect.poll`. */
   getQueueTitles(): Promise<string[]> {
-    return this.getTitlesInVisualOrder(this.queueRows);
-  }
-
-  /** Returns the titles of the rendered rows on the Played screen. Use it with `expect.poll`. */
-  getPlayedTitles(): Promise<string[]> {
-    return this.getTitlesInVisualOrder(this.playedRows);
+    // FlashList positions reused rows absolutely, so the document's order is not the list's.
+    return this.queueRows.getByTestId("track-title").evaluateAll((elements) =>
+      elements
+        .map((element) => ({
+          top: element.getBoundingClientRect().top,
+          title: element.textContent,
+        }))
+        .sort((first, second) => first.top - second.top)
+        .map(({ title }) => title ?? ""),
+    );
   }
 
   /** Drags a row to the left, which reveals its Remove buttons. */
@@ -226,18 +226,5 @@ export class HostDashboard {
     await this.pressSettingsButton(new RegExp(`^${settingTitle}`));
     await this.sheet.getByText(option, { exact: true }).click();
     await expect(this.sheet).toBeHidden();
-  }
-
-  // FlashList positions reused rows absolutely, so the document's order is not the list's.
-  private getTitlesInVisualOrder(rows: Locator): Promise<string[]> {
-    return rows.getByTestId("track-title").evaluateAll((elements) =>
-      elements
-        .map((element) => ({
-          top: element.getBoundingClientRect().top,
-          title: element.textContent,
-        }))
-        .sort((first, second) => first.top - second.top)
-        .map(({ title }) => title ?? ""),
-    );
   }
 }

@@ -12,7 +12,7 @@ test("Party Pass before the store's offer", async ({ openHostPage }) => {
     ["no-store", "noStore", app.getText(/This app has no store/)],
     ["loading", "pending", page.getByRole("progressbar")],
   ] as const) {
-    await app.controlBilling("setOfferOutcome", outcome);
+    await app.callBillingControl("setOfferOutcome", outcome);
     await app.pressButton(/Upgrade/);
     await expect(locator).toBeVisible();
     await captureScreenshots(page, `host-party-pass-${variant}`);
@@ -33,7 +33,7 @@ test("Party Pass purchase", async ({ openHostPage }) => {
     ["failed", "failure", "The purchase didn't go through."],
     ["buying", "pending", "Waiting for the store…"],
   ] as const) {
-    await app.controlBilling("setPurchaseOutcome", outcome);
+    await app.callBillingControl("setPurchaseOutcome", outcome);
     await app.pressButton(/^Buy/);
     await expect(app.getText(text)).toBeVisible();
     await captureScreenshots(page, `host-party-pass-${variant}`);
@@ -45,7 +45,7 @@ test("Party Pass restored and active", async ({ openHostPage }) => {
   const app = new HostApp(page);
   await app.setUpHost();
   const expiresAt = new Date(Date.now() + 300 * 24 * 3_600_000).toISOString();
-  await app.controlBilling("setRestorablePass", expiresAt);
+  await app.callBillingControl("setRestorablePass", expiresAt);
 
   await app.pressButton(/Upgrade/);
   await app.pressButton("Restore");
