@@ -1,6 +1,7 @@
 import { getFailureCode, type FailureCode } from "@aux-populi/api";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useMutation } from "@tanstack/react-query";
+import { useEffect, useEffectEvent } from "react";
 import {
   useForm,
   type DefaultValues,
@@ -37,6 +38,12 @@ export function useApiForm<Values extends FieldValues>({
 }: ApiFormOptions<Values>): ApiForm<Values> {
   const form = useForm<Values>({ resolver: zodResolver(schema), defaultValues });
   const mutation = useMutation({ mutationFn: sendValues, gcTime: 0 });
+
+  // A Retry that outlived the form would send values that the host has discarded.
+  const hideFailureToast = useEffectEvent(() => {
+    if (mutation.isError) Toast.hide();
+  });
+  useEffect(() => () => hideFailureToast(), []);
 
   function showFailure(error: Error): void {
     const code = getFailureCode(error);

@@ -170,7 +170,27 @@ describe("Create Room", () => {
     await fillField("Room name", "Wedding");
 
     await pressButton("Back");
+
+    expect(screen.getByText("Discard this room?")).toBeOnTheScreen();
     await app.waitForRoute("/create-room");
+  });
+
+  it("withdraws the Retry of a failed attempt when the input is discarded", async () => {
+    const app = await renderCreateRoom();
+    app.api.rejectRoute("POST /rooms", "unavailable");
+    await submitRoom();
+    await pressButton("Back");
+
+    await pressButton("Discard");
+
+    expect(screen.queryByRole("button", { name: "Retry" })).toBeNull();
+  });
+
+  it("returns to Home on Discard", async () => {
+    const app = await renderCreateRoom();
+    await fillField("Room name", "Wedding");
+    await pressButton("Back");
+
     await pressButton("Discard");
 
     await app.waitForRoute("/");
