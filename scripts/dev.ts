@@ -57,9 +57,9 @@ function startClients(): void {
       stdio: ["ignore", "inherit", "inherit"],
     }),
   );
-  // Expo owns the terminal, for its QR code and keyboard shortcuts.
+  // Expo owns the terminal, for its QR code and keyboard shortcuts. It needs no Expo account.
   superviseChild(
-    spawn(getBinary("expo"), ["start", "dev", "--port", "8081"], {
+    spawn(getBinary("expo"), ["start", "dev", "--port", "8081", "--offline"], {
       cwd: path.join(rootDirectory, "apps", "host"),
       stdio: "inherit",
     }),
