@@ -15,7 +15,10 @@ function createProject(platform) {
       "^react-native-gesture-handler/ReanimatedSwipeable$":
         "react-native-gesture-handler/src/components/ReanimatedSwipeable",
     },
-    transformIgnorePatterns: [packagePattern.replace("(?!(", "(?!(nativewind|"), ...otherPatterns],
+    transformIgnorePatterns: [
+      packagePattern.replace("(?!(", "(?!(nativewind|@noble|"),
+      ...otherPatterns,
+    ],
     setupFilesAfterEnv: ["<rootDir>/dev/testing/jestSetup.ts"],
   };
 }

@@ -3,5 +3,6 @@ module.exports = {
   testEnvironment: "node",
   roots: ["<rootDir>/src"],
   testMatch: ["**/*.subsonic.test.ts"],
+  transformIgnorePatterns: ["/node_modules/(?!@noble/)"],
   testTimeout: 60_000,
 };

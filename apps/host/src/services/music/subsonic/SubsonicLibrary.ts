@@ -1,6 +1,6 @@
 import type { ArtworkSize } from "@aux-populi/api";
-import { sha256 } from "@noble/hashes/sha2";
-import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils";
+import { sha256 } from "@noble/hashes/sha2.js";
+import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
 
 import { getMusicErrorCode, MusicError } from "../MusicError";
 import type { ArtworkSource, LibrarySong } from "../MusicService";

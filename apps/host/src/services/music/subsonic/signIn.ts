@@ -1,5 +1,5 @@
-import { md5 } from "@noble/hashes/legacy";
-import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils";
+import { md5 } from "@noble/hashes/legacy.js";
+import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
 import withTimeout from "p-timeout";
 
 import { getMusicErrorCode, MusicError, type MusicErrorCode } from "../MusicError";
