@@ -18,8 +18,8 @@ export class DevServer {
     private readonly logLines: string[],
   ) {}
 
-  static async start(): Promise<DevServer> {
-    const serverProcess = spawn(devServerBinary, ["-storage=temporary"], {
+  static async start(storage: "temporary" | "memory" = "temporary"): Promise<DevServer> {
+    const serverProcess = spawn(devServerBinary, [`-storage=${storage}`], {
       cwd: serverDirectory,
       env: { ...process.env, HTTP_ADDRESS: "127.0.0.1:0" },
     });

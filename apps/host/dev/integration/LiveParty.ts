@@ -34,7 +34,7 @@ export class LiveParty {
   ) {}
 
   static async start(newRoom: Partial<NewRoom> = {}): Promise<LiveParty> {
-    const server = await DevServer.start({}, "memory");
+    const server = await DevServer.start("memory");
     onTestFinished(() => server.stop());
     const credentials = { email: `${randomUUID()}@example.com`, password: "party-time" };
     const { token } = await getResponseData(
