@@ -17,9 +17,6 @@ import (
 // frozenClientTimeout, so that a transaction outlasts the row lock of a frozen instance.
 const roomQueryTimeout = 4 * time.Second
 
-// errNoWrites makes GORM roll a transaction back.
-var errNoWrites = errors.New("no writes")
-
 // RoomStore implements realtime.Store.
 type RoomStore struct {
 	db *gorm.DB
@@ -102,36 +99,27 @@ func (s *RoomStore) GetVersions(ctx context.Context, roomIDs []string) (map[stri
 	return versions, err
 }
 
-// UpdateRoom implements realtime.Store. The first statement takes the row lock and returns the
-// latest version, which a plain SELECT could miss while another COMMIT is in progress.
+// UpdateRoom implements realtime.Store.
 func (s *RoomStore) UpdateRoom(ctx context.Context, roomID string, update realtime.UpdateFunc) error {
-	err := s.runQuery(ctx, "update room", func(db *gorm.DB) error {
-		return db.Transaction(func(tx *gorm.DB) error {
-			var nextVersion int64
-			result := tx.Raw("UPDATE rooms SET version = version + 1 WHERE id = ? RETURNING version", roomID).Find(&nextVersion)
-			if result.Error != nil {
-				return result.Error
-			}
-			if result.RowsAffected == 0 {
-				return realtime.ErrRoomNotFound
-			}
-			writes, err := update(realtime.LockedRoom{
-				Version:     nextVersion - 1,
-				LoadRecords: func() (room.Records, error) { return loadRecords(tx, roomID) },
-			})
+	return s.runQuery(ctx, "update room", func(db *gorm.DB) error {
+		return runRoomTransaction(db, func(tx *gorm.DB, transaction *roomTransaction) error {
+			version, err := transaction.lockRoom(tx.Statement.Context, roomID)
 			if err != nil {
 				return err
 			}
-			if writes == nil {
-				return errNoWrites
+			writes, err := update(realtime.LockedRoom{
+				Version:     version,
+				LoadRecords: func() (room.Records, error) { return loadRecords(tx, roomID) },
+			})
+			if err != nil || writes == nil {
+				return err
 			}
-			return applyWrites(tx, roomID, *writes)
+			if err := applyWrites(tx, roomID, *writes); err != nil {
+				return err
+			}
+			return transaction.commit(tx.Statement.Context)
 		})
 	})
-	if errors.Is(err, errNoWrites) {
-		return nil
-	}
-	return err
 }
 
 // DeleteRoom implements realtime.Store. The foreign keys cascade to every other table.
