@@ -1,9 +1,10 @@
 import { buildGuest, buildRoom, buildSnapshot } from "@aux-populi/room-client/src/test";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 
 import { buildAccount } from "../../../dev/testing/FakeApi";
 import { buildPartySnapshot } from "../../../dev/testing/partySnapshot";
-import { createFakes, pressButton, renderRoom } from "../../../dev/testing/renderApp";
+import { createFakes, pressButton, renderApp, renderRoom } from "../../../dev/testing/renderApp";
 import { disconnectHost, getPayloads } from "../../../dev/testing/roomServer";
 
 describe("Crew", () => {
@@ -12,6 +13,16 @@ describe("Crew", () => {
 
     expect(screen.getByText("0 / 8")).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Show the QR code" })).toBeOnTheScreen();
+  });
+
+  it("shows no guest count before the first snapshot", async () => {
+    await renderApp("/", createFakes({ room: buildRoom() }));
+    await screen.findByText("Rooftop Friday");
+
+    act(() => router.navigate("/room/crew"));
+
+    expect(await screen.findByRole("heading", { name: "Crew" })).toBeOnTheScreen();
+    expect(screen.queryByTestId("crew-count")).toBeNull();
   });
 
   it("counts only active guests", async () => {

@@ -17,6 +17,8 @@ export function FallbackSourceSetting(): ReactElement {
   const playlist = useRoomDefaults((state) => state.fallbackPlaylist);
   const setPlaylist = useRoomDefaults((state) => state.setFallbackPlaylist);
   const problem = usePlayback((state) => state.fallbackProblem);
+  // The source is stored on the phone that plays.
+  const isOtherDevice = usePlayback((state) => state.problem === "otherDevice");
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const selectPlaylist = (selection: FallbackPlaylist | null): void => {
     setIsSheetVisible(false);
@@ -27,8 +29,9 @@ export function FallbackSourceSetting(): ReactElement {
     <>
       <LinkRow
         title="Play from"
-        description="Requests go first"
-        value={playlist?.name ?? randomSourceTitle}
+        description={isOtherDevice ? "Set it on the phone that plays" : "Requests go first"}
+        value={isOtherDevice ? "Other phone" : (playlist?.name ?? randomSourceTitle)}
+        isDisabled={isOtherDevice}
         onPress={() => setIsSheetVisible(true)}
       />
       {problem && (

@@ -109,6 +109,15 @@ describe("Settings", () => {
     expect(screen.getByRole("button", { name: "Play from: Dance floor" })).toBeOnTheScreen();
   });
 
+  it("leaves the fallback playlist to the phone that plays", async () => {
+    const snapshot = buildFallbackSnapshot();
+    snapshot.room.hostDeviceId = "other";
+
+    await renderRoom("/room/settings", snapshot);
+
+    expect(screen.getByRole("button", { name: "Play from: Other phone" })).toBeDisabled();
+  });
+
   it("loads the playlists again on Retry", async () => {
     const { music } = await renderRoom("/room/settings", buildFallbackSnapshot());
     jest.spyOn(music, "getPlaylists").mockRejectedValueOnce(new Error("library is unreachable"));
