@@ -17,18 +17,22 @@ export async function captureScreenshots(
 ): Promise<void> {
   const originalViewport = page.viewportSize();
   for (const viewport of viewports) {
-    await page.setViewportSize(viewport);
-    await waitForPaint(page);
+    await resizePage(page, viewport);
     await page.screenshot({
       path: path.join(screenshotDirectory, `${name}-${viewport.width}.png`),
       animations: "disabled",
     });
   }
-  if (originalViewport) await page.setViewportSize(originalViewport);
+  if (originalViewport) await resizePage(page, originalViewport);
 }
 
-async function waitForPaint(page: Page): Promise<void> {
+/** Resolves when the layout has settled, so that neither a screenshot nor a click meets it moving. */
+async function resizePage(page: Page, viewport: ViewportSize): Promise<void> {
+  await page.setViewportSize(viewport);
   await page.evaluate(async () => {
+    // The preview's safe-area insets change at the end of a CSS transition.
+    const transitions = document.getAnimations().filter((item) => item instanceof CSSTransition);
+    await Promise.allSettled(transitions.map((transition) => transition.finished));
     // React Native's onLayout needs a frame to measure and another to render the result.
     for (let frameIndex = 0; frameIndex < 4; frameIndex += 1)
       await new Promise(requestAnimationFrame);
