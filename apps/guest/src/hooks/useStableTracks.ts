@@ -45,7 +45,10 @@ export function useStableTracks(
     // Catches a change since the first render, without delaying the next one.
     scheduleRefresh();
     scheduleRefresh.cancel();
-    return store.subscribe(() => scheduleRefresh());
+    return store.subscribe(({ roomState }, previous) => {
+      // A heartbeat or a status change must not start the interval.
+      if (roomState !== previous.roomState) scheduleRefresh();
+    });
   }, [store, scheduleRefresh]);
 
   const scheduleUnfreeze = useDebouncedCallback(() => {

@@ -1,5 +1,5 @@
 import { buildTrack } from "@aux-populi/room-client/src/test";
-import { fireEvent, screen } from "@testing-library/react";
+import { act, fireEvent, screen } from "@testing-library/react";
 import { describe, expect, it } from "vitest";
 
 import { getButton, getTitles, renderRoom } from "../../test/renderApp";
@@ -44,6 +44,16 @@ describe("connection", () => {
     await acceptConnection({ tracks: [buildTrack("a")] });
 
     expect(getButton(/^Vote for Title a/)).toBeEnabled();
+  });
+
+  it("shows a new track at once after a heartbeat", async () => {
+    const { server, commitEvents } = await renderRoom();
+    const serverTime = new Date().toISOString();
+    act(() => server.sendEvent({ type: "heartbeat", payload: { serverTime } }));
+
+    commitEvents({ type: "request", payload: { tracks: [buildTrack("a")] } });
+
+    expect(getTitles("Queue")).toEqual(["Title a"]);
   });
 
   it("probes the socket when the page becomes visible", async () => {
